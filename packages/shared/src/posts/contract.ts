@@ -1,0 +1,3 @@
+import type { RouteTable } from '../contract/route'
+
+export const postRoutes = {} as const satisfies RouteTable
