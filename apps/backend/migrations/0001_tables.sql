@@ -1,0 +1,179 @@
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"email" text,
+	"password_hash" text,
+	"display_name" text DEFAULT 'New owner' NOT NULL,
+	"avatar_url" text,
+	"home_lat" double precision,
+	"home_lng" double precision,
+	"home_name" text,
+	"alert_radius_km" integer DEFAULT 10 NOT NULL,
+	"hide_activity" boolean DEFAULT false NOT NULL,
+	"audience" text,
+	"muted_kinds" text[] DEFAULT '{}' NOT NULL,
+	"premium_since" timestamp (3) with time zone,
+	"premium_until" timestamp (3) with time zone,
+	"founder_no" integer,
+	"charter" boolean DEFAULT false NOT NULL,
+	"is_admin" boolean DEFAULT false NOT NULL,
+	"is_sample" boolean DEFAULT false NOT NULL,
+	"last_active_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"suspended_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	CONSTRAINT "users_email_unique" UNIQUE("email"),
+	CONSTRAINT "users_founder_no_unique" UNIQUE("founder_no")
+);
+--> statement-breakpoint
+CREATE TABLE "dogs" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"client_id" uuid,
+	"name" text NOT NULL,
+	"breed" text NOT NULL,
+	"birth_date" date,
+	"photo_url" text,
+	"notes" text DEFAULT '' NOT NULL,
+	"size" text,
+	"temperament" text,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "rate_counters" (
+	"key" text PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "notifications" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"actor_id" uuid,
+	"kind" text NOT NULL,
+	"title" text NOT NULL,
+	"body" text NOT NULL,
+	"target" jsonb NOT NULL,
+	"once_key" text,
+	"read" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "check_ins" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"dog_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"client_id" uuid NOT NULL,
+	"audience" text NOT NULL,
+	"arrived_at" timestamp (3) with time zone NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ends_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone,
+	"renewed" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "park_states" (
+	"place_id" text PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"count" integer NOT NULL,
+	"version" integer NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "saved_parks" (
+	"user_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"favourite" boolean DEFAULT false NOT NULL,
+	"alert_when_quiet" boolean DEFAULT false NOT NULL,
+	"alert_on_friend" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "saved_parks_pkey" PRIMARY KEY("user_id","place_id")
+);
+--> statement-breakpoint
+CREATE TABLE "usual_weeks" (
+	"place_id" text PRIMARY KEY NOT NULL,
+	"days" jsonb,
+	"computed_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_pkey" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "follows" (
+	"follower_id" uuid NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"dog_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "follows_pkey" PRIMARY KEY("follower_id","target_id")
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"id" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"city" text DEFAULT '' NOT NULL,
+	"state" text DEFAULT '' NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"rating" real,
+	"hours_json" jsonb,
+	"fenced" boolean,
+	"water" boolean,
+	"claimed" boolean DEFAULT false NOT NULL,
+	"cached_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "dogs" ADD CONSTRAINT "dogs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "park_states" ADD CONSTRAINT "park_states_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_parks" ADD CONSTRAINT "saved_parks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "saved_parks" ADD CONSTRAINT "saved_parks_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "usual_weeks" ADD CONSTRAINT "usual_weeks_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_users_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "follows" ADD CONSTRAINT "follows_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "users_home_index" ON "users" USING btree ("home_lat","home_lng");--> statement-breakpoint
+CREATE INDEX "users_name_index" ON "users" USING gin ("display_name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "users_closed_index" ON "users" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "dogs_owner_client_index" ON "dogs" USING btree ("owner_id","client_id");--> statement-breakpoint
+CREATE INDEX "dogs_name_index" ON "dogs" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "dogs_breed_index" ON "dogs" USING gin ("breed" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "notifications_actor_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "notifications_once_index" ON "notifications" USING btree ("once_key","user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "check_ins_one_active_index" ON "check_ins" USING btree ("dog_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE UNIQUE INDEX "check_ins_client_index" ON "check_ins" USING btree ("user_id","client_id","dog_id");--> statement-breakpoint
+CREATE INDEX "check_ins_due_index" ON "check_ins" USING btree ("ends_at") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "check_ins_roster_index" ON "check_ins" USING btree ("place_id") WHERE ended_at is null;--> statement-breakpoint
+CREATE INDEX "check_ins_place_index" ON "check_ins" USING btree ("place_id","started_at");--> statement-breakpoint
+CREATE INDEX "check_ins_dog_index" ON "check_ins" USING btree ("dog_id","started_at");--> statement-breakpoint
+CREATE INDEX "park_states_position_index" ON "park_states" USING btree ("lat","lng");--> statement-breakpoint
+CREATE INDEX "saved_parks_place_index" ON "saved_parks" USING btree ("place_id");--> statement-breakpoint
+CREATE INDEX "saved_parks_waiting_index" ON "saved_parks" USING btree ("place_id") WHERE alert_when_quiet;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","blocker_id");--> statement-breakpoint
+CREATE INDEX "follows_owner_index" ON "follows" USING btree ("owner_id","follower_id");--> statement-breakpoint
+CREATE INDEX "follows_target_index" ON "follows" USING btree ("target_id","created_at");--> statement-breakpoint
+CREATE INDEX "follows_dog_index" ON "follows" USING btree ("dog_id");

@@ -1,0 +1,105 @@
+import { z } from 'zod'
+import { clientFrame, CLOSE_CODE, SECOND, type ReceivedFrame } from '@romp/shared'
+import type { Context } from '../context'
+import { asRefusal, parsed, Refusal } from '../errors'
+import { sessionsEnded } from '../services/accounts/sessions'
+import type { Connection } from './connection'
+import { SetMap } from './set-map'
+import { encodeEvent, frameOf, framesForPeople } from './tell'
+
+const MAX_SOCKETS_PER_ACCOUNT = 20
+
+type FrameType = ReceivedFrame['type']
+type FrameOf<Type extends FrameType> = Extract<ReceivedFrame, { type: Type }>
+type FrameHandler<Frame> = (connection: Connection, frame: Frame) => void | Promise<void>
+
+const withClientId = z.object({ clientId: z.string().max(40) })
+
+function readJson(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch {
+    throw new Refusal('invalid_input', 'A frame must be one JSON object with a `type`')
+  }
+}
+
+/** This node's sockets, and the handlers that features have for their frames. */
+export class Hub {
+  readonly connections = new Set<Connection>()
+  private readonly byUser = new SetMap<string, Connection>()
+  private readonly frameHandlers = new Map<FrameType, FrameHandler<ReceivedFrame>>()
+  private readonly openHandlers: ((connection: Connection) => void)[] = []
+  private readonly closeHandlers: ((connection: Connection) => void)[] = []
+  private readonly timer = setInterval(() => this.passSecond(), SECOND)
+
+  constructor(private readonly ctx: Context) {
+    framesForPeople.subscribe(ctx, ({ userIds, frame }) => {
+      for (const userId of userIds) for (const each of this.socketsOf(userId)) each.write(frame)
+    })
+    sessionsEnded.subscribe(ctx, ({ userId, sessionIds }) => {
+      for (const each of this.socketsOf(userId)) {
+        if (sessionIds.includes(each.sessionId)) each.close(CLOSE_CODE.signedOut, 'Signed out')
+      }
+    })
+  }
+
+  socketsOf(userId: string): ReadonlySet<Connection> {
+    return this.byUser.get(userId)
+  }
+
+  /** A handler runs in its socket's turn. A Refusal that it throws becomes an `error` event. */
+  onFrame<Type extends FrameType>(type: Type, handler: FrameHandler<FrameOf<Type>>): void {
+    this.frameHandlers.set(type, handler as FrameHandler<ReceivedFrame>)
+  }
+
+  onOpen(handler: (connection: Connection) => void): void {
+    this.openHandlers.push(handler)
+  }
+
+  onClose(handler: (connection: Connection) => void): void {
+    this.closeHandlers.push(handler)
+  }
+
+  add(connection: Connection): void {
+    const sockets = this.socketsOf(connection.userId)
+    if (sockets.size >= MAX_SOCKETS_PER_ACCOUNT) {
+      const oldest = [...sockets].find((each) => each.isOpen)
+      oldest?.close(CLOSE_CODE.overLimit, 'Too many sockets')
+    }
+    this.connections.add(connection)
+    this.byUser.add(connection.userId, connection)
+    connection.send({ type: 'hello', serverTime: this.ctx.clock.now() })
+    for (const handler of this.openHandlers) handler(connection)
+  }
+
+  remove(connection: Connection): void {
+    this.connections.delete(connection)
+    this.byUser.delete(connection.userId, connection)
+    for (const handler of this.closeHandlers) handler(connection)
+  }
+
+  async receive(connection: Connection, text: string): Promise<void> {
+    if (!connection.admitFrame()) return
+    let sent: unknown
+    try {
+      sent = readJson(text)
+      const frame = parsed(clientFrame, sent)
+      await connection.inTurn(async () => this.frameHandlers.get(frame.type)?.(connection, frame))
+    } catch (err) {
+      const { code, message, context } = asRefusal(err)
+      if (code === 'internal') this.ctx.log.error({ err }, 'A frame failed')
+      const clientId = withClientId.safeParse(sent).data?.clientId
+      connection.send({ type: 'error', code, message, context, clientId })
+    }
+  }
+
+  close(): void {
+    clearInterval(this.timer)
+    for (const each of this.connections) each.close(CLOSE_CODE.restarting, 'Restarting')
+  }
+
+  private passSecond(): void {
+    const tick = frameOf([encodeEvent({ type: 'tick', serverTime: this.ctx.clock.now() })])
+    for (const each of this.connections) each.passSecond(tick)
+  }
+}
