@@ -1,0 +1,21 @@
+import { defineConfig } from 'vitest/config'
+
+export default defineConfig({
+  test: {
+    // Only a hang should reach these: no test depends on the machine's speed.
+    testTimeout: 120_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 30_000 } },
+    projects: [
+      { extends: true, test: { name: 'shared', include: ['packages/shared/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: {
+          name: 'backend',
+          include: ['apps/backend/{src,test}/**/*.test.ts'],
+          globalSetup: 'apps/backend/test/support/global-setup.ts',
+        },
+      },
+    ],
+  },
+})
