@@ -1,0 +1,2 @@
+/** A browser has no light tap, only a buzz. */
+export function lightHaptic() {}
