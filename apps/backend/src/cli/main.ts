@@ -1,0 +1,23 @@
+import { Command } from 'commander'
+import manifest from '../../../../package.json' with { type: 'json' }
+import { describeSettings } from '../settings'
+import { adminCommand } from './admin'
+import { demoCommand } from './demo'
+import { explain } from './explain'
+import { serveCommand } from './serve'
+
+const program = new Command('romp')
+  .description(manifest.description)
+  .version(manifest.version)
+  .addCommand(demoCommand())
+  .addCommand(serveCommand())
+  .addCommand(adminCommand())
+  .addHelpText('after', `\nSettings, from the environment:\n${describeSettings()}`)
+
+try {
+  await program.parseAsync()
+} catch (error) {
+  console.error(explain(error))
+  // A server that failed while starting may have left timers running.
+  process.exit(1)
+}

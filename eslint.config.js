@@ -1,0 +1,104 @@
+import js from '@eslint/js'
+import reactHooks from 'eslint-plugin-react-hooks'
+import { defineConfig, globalIgnores } from 'eslint/config'
+import globals from 'globals'
+import typescript from 'typescript-eslint'
+
+const otherApps = {
+  regex: '^@romp/(backend|mobile|web|e2e)|/(apps|packages)/|\\.\\./(backend|mobile|web)/src',
+  message: 'Apps import @romp/shared, never each other.',
+}
+const wholeIconSet = {
+  regex: '^lucide-react-native$',
+  allowTypeImports: true,
+  message: 'Import each icon from lucide-react-native/icons/NAME: the root adds 2.5 MB.',
+}
+const database = {
+  regex: '^(drizzle-orm|pg$)|/db/',
+  allowTypeImports: true,
+  message: 'A route calls a service, never the database.',
+}
+const outerLayers = {
+  regex: '^(\\.\\./)+(routes|middleware|cli|demo)/',
+  allowTypeImports: true,
+  message: 'A service does not know who calls it.',
+}
+const platform = {
+  regex: '^(node:|react|expo)',
+  message: 'The shared package runs on the server, on phones and in browsers.',
+}
+const forbidImports = (...patterns) => ({
+  '@typescript-eslint/no-restricted-imports': ['error', { patterns: [otherApps, ...patterns] }],
+})
+
+const colourLiteral = {
+  selector: 'Literal[value=/^(#([0-9a-f]{3,4}){1,2}$|(rgb|hsl)a?\\()/i]',
+  message: 'Take colours from the theme.',
+}
+const ownClock = {
+  selector: "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+  message: 'Time comes from ctx.clock.',
+}
+
+const TESTS = ['**/*.test.{ts,tsx}']
+
+export default defineConfig(
+  globalIgnores(['**/dist', '**/.expo', '**/test-results', 'data', 'demo-data']),
+  js.configs.recommended,
+  typescript.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    linterOptions: { reportUnusedDisableDirectives: 'error' },
+    rules: {
+      eqeqeq: ['error', 'smart'],
+      'max-lines': ['error', 350],
+      '@typescript-eslint/no-non-null-assertion': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        { argsIgnorePattern: '^_', ignoreRestSiblings: true },
+      ],
+    },
+  },
+  {
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      ...forbidImports(),
+      '@typescript-eslint/await-thenable': 'error',
+      '@typescript-eslint/no-floating-promises': 'error',
+      '@typescript-eslint/no-misused-promises': ['error', { checksVoidReturn: { attributes: false } }],
+      '@typescript-eslint/switch-exhaustiveness-check': [
+        'error',
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  { files: ['packages/shared/src/**/*.ts'], ignores: TESTS, rules: forbidImports(platform) },
+  { files: ['apps/backend/src/routes/**/*.ts'], rules: forbidImports(database) },
+  {
+    files: ['apps/backend/src/services/**/*.ts'],
+    ignores: TESTS,
+    rules: { ...forbidImports(outerLayers), 'no-restricted-syntax': ['error', ownClock] },
+  },
+  {
+    files: ['apps/{mobile,web}/src/**/*.{ts,tsx}'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: {
+      ...forbidImports(wholeIconSet),
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+    },
+  },
+  {
+    files: ['apps/{mobile,web}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/theme/**', '**/theme.ts'],
+    rules: { 'no-restricted-syntax': ['error', colourLiteral] },
+  },
+  {
+    // Metro and Jest load their configuration, mocks and images with `require`.
+    files: ['apps/mobile/**'],
+    languageOptions: { globals: globals.jest },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+)
