@@ -8,6 +8,7 @@ import type { Context } from './context'
 import { Refusal } from './errors'
 import { endpointRouter } from './middleware/endpoints'
 import { answerFailure, unknownRoute } from './middleware/failures'
+import { webBuilds } from './middleware/web-builds'
 
 const MAX_JSON_BYTES = 100 * 1024
 /** Per address and node. A mobile network puts many phones behind one address. */
@@ -49,6 +50,6 @@ export function createApp(ctx: Context): express.Express {
     ),
   )
   for (const feature of ctx.features) feature.mount?.(app, ctx)
-  app.use(unknownRoute, answerFailure(ctx))
+  app.use(webBuilds(), unknownRoute, answerFailure(ctx))
   return app
 }
