@@ -53,6 +53,25 @@ CREATE TABLE "rate_counters" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "signing_keys" (
+	"name" text PRIMARY KEY NOT NULL,
+	"secret" text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "uploads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"owner_id" uuid,
+	"type" text NOT NULL,
+	"state" text NOT NULL,
+	"bytes" integer NOT NULL,
+	"duration_s" integer,
+	"width" integer NOT NULL,
+	"height" integer NOT NULL,
+	"has_thumb" boolean NOT NULL,
+	"delete_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "notifications" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -140,6 +159,7 @@ CREATE TABLE "places" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dogs" ADD CONSTRAINT "dogs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_actor_id_users_id_fk" FOREIGN KEY ("actor_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "check_ins" ADD CONSTRAINT "check_ins_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -161,6 +181,8 @@ CREATE INDEX "users_closed_index" ON "users" USING btree ("closed_at") WHERE clo
 CREATE UNIQUE INDEX "dogs_owner_client_index" ON "dogs" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "dogs_name_index" ON "dogs" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "dogs_breed_index" ON "dogs" USING gin ("breed" gin_trgm_ops);--> statement-breakpoint
+CREATE INDEX "uploads_owner_index" ON "uploads" USING btree ("owner_id","state");--> statement-breakpoint
+CREATE INDEX "uploads_delete_index" ON "uploads" USING btree ("delete_at") WHERE "uploads"."delete_at" is not null;--> statement-breakpoint
 CREATE INDEX "notifications_user_index" ON "notifications" USING btree ("user_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "notifications_actor_index" ON "notifications" USING btree ("actor_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once_index" ON "notifications" USING btree ("once_key","user_id");--> statement-breakpoint
