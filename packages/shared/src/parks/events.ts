@@ -18,8 +18,8 @@ export const parkFrames = [
 
 export const parkEvents = [
   heat
-    .extend({ type: z.literal('heat') })
-    .describe("A park's count. It ends each version for the park's watchers."),
+    .extend({ type: z.literal('heat'), watched: z.literal(true).optional() })
+    .describe("A park's count. With `watched`, it ends one version of a watched park."),
   area
     .extend({ type: z.literal('area'), complete: z.boolean() })
     .describe('Ends the snapshot of an area. If `complete`, parks left out have no check-ins.'),

@@ -1,4 +1,5 @@
 export * from './contract'
 export * from './events'
+export * from './live-roster'
 export * from './rules'
 export * from './schemas'

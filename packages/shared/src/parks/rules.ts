@@ -18,11 +18,14 @@ export const MAX_HEAT_PARKS = 5000
 /** Per socket. The app watches one for each Park detail in its stack. */
 export const MAX_WATCHED_PARKS = 20
 
+export const MODERATE_FROM = 2
+const BUSY_FROM = 5
+
 export type HeatLevel = 'none' | 'quiet' | 'moderate' | 'busy'
 
 export function heatLevel(count: number): HeatLevel {
-  if (count >= 5) return 'busy'
-  if (count >= 2) return 'moderate'
+  if (count >= BUSY_FROM) return 'busy'
+  if (count >= MODERATE_FROM) return 'moderate'
   return count >= 1 ? 'quiet' : 'none'
 }
 

@@ -33,7 +33,8 @@ export const checkIns = pgTable(
     placeId: placeRef(),
     clientId: uuid().notNull(),
     audience: text().$type<Audience>().notNull(),
-    /** The start of the visit. Check-ins that renew one another share it. */
+    /** Check-ins that renew one another are one visit, and share its id and arrival. */
+    visitId: uuid().notNull(),
     arrivedAt: moment().notNull(),
     startedAt: moment().notNull(),
     endsAt: moment().notNull(),
@@ -54,6 +55,7 @@ export const checkIns = pgTable(
       .on(table.placeId)
       .where(sql`ended_at is null`),
     index('check_ins_place_index').on(table.placeId, table.startedAt),
+    index('check_ins_visit_index').on(table.visitId),
     index('check_ins_dog_index').on(table.dogId, table.startedAt),
   ],
 )

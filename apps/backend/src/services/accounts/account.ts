@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm'
+import { and, eq, isNull } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { accountChange } from '@romp/shared'
 import { transact, type Context } from '../../context'
@@ -22,7 +22,9 @@ export const accountOf = (ctx: Context, user: User) => ({
 
 /** Makes one person's writes take turns until the transaction ends, and gives their current row. */
 export async function lockAccount(ctx: Context, userId: string): Promise<User> {
-  const rows = await ctx.db.select().from(users).where(eq(users.id, userId)).for('no key update')
+  // A write that waited for the lock must not go on in an account that closed meanwhile.
+  const isOpen = and(eq(users.id, userId), isNull(users.closedAt))
+  const rows = await ctx.db.select().from(users).where(isOpen).for('no key update')
   return found(rows, 'person')
 }
 

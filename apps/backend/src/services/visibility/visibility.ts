@@ -50,6 +50,8 @@ export interface Sight {
   isFriend: boolean
 }
 
+export const UNSEEN: Sight = { inAudience: false, isFriend: false }
+
 const STRANGER = '00000000-0000-0000-0000-000000000000'
 
 /**
@@ -68,7 +70,7 @@ export async function sightsOf(ctx: Context, ownerId: string, audience: Audience
       union select blocker_id from blocks where blocked_id = ${ownerId}
     ) tied`)
   const sights = new Map<string, Sight>(rows.map((row) => [row.id, row]))
-  const stranger = sights.get(STRANGER) ?? { inAudience: false, isFriend: false }
+  const stranger = sights.get(STRANGER) ?? UNSEEN
   return (viewerId: string): Sight => sights.get(viewerId) ?? stranger
 }
 
