@@ -92,6 +92,7 @@ CREATE TABLE "check_ins" (
 	"place_id" text NOT NULL,
 	"client_id" uuid NOT NULL,
 	"audience" text NOT NULL,
+	"visit_id" uuid NOT NULL,
 	"arrived_at" timestamp (3) with time zone NOT NULL,
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"ends_at" timestamp (3) with time zone NOT NULL,
@@ -191,6 +192,7 @@ CREATE UNIQUE INDEX "check_ins_client_index" ON "check_ins" USING btree ("user_i
 CREATE INDEX "check_ins_due_index" ON "check_ins" USING btree ("ends_at") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "check_ins_roster_index" ON "check_ins" USING btree ("place_id") WHERE ended_at is null;--> statement-breakpoint
 CREATE INDEX "check_ins_place_index" ON "check_ins" USING btree ("place_id","started_at");--> statement-breakpoint
+CREATE INDEX "check_ins_visit_index" ON "check_ins" USING btree ("visit_id");--> statement-breakpoint
 CREATE INDEX "check_ins_dog_index" ON "check_ins" USING btree ("dog_id","started_at");--> statement-breakpoint
 CREATE INDEX "park_states_position_index" ON "park_states" USING btree ("lat","lng");--> statement-breakpoint
 CREATE INDEX "saved_parks_place_index" ON "saved_parks" USING btree ("place_id");--> statement-breakpoint
