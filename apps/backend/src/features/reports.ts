@@ -1,3 +1,4 @@
+import { reportEndpoints } from '../routes/reports'
 import type { Feature } from './feature'
 
-export const reportsFeature: Feature = {}
+export const reportsFeature: Feature = { endpoints: reportEndpoints }
