@@ -1,3 +1,4 @@
+import { mapEndpoints } from '../routes/map'
 import type { Feature } from './feature'
 
-export const mapFeature: Feature = {}
+export const mapFeature: Feature = { endpoints: mapEndpoints }

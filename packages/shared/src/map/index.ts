@@ -1,1 +1,3 @@
+export * from './cells'
 export * from './contract'
+export * from './projection'
