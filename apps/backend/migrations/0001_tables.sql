@@ -53,6 +53,19 @@ CREATE TABLE "rate_counters" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "place_cells" (
+	"level" smallint NOT NULL,
+	"kind" text NOT NULL,
+	"x" integer NOT NULL,
+	"y" integer NOT NULL,
+	"fenced" boolean NOT NULL,
+	"water" boolean NOT NULL,
+	"places" integer NOT NULL,
+	"lat_sum" bigint NOT NULL,
+	"lng_sum" bigint NOT NULL,
+	CONSTRAINT "place_cells_pkey" PRIMARY KEY("level","kind","x","y","fenced","water")
+);
+--> statement-breakpoint
 CREATE TABLE "signing_keys" (
 	"name" text PRIMARY KEY NOT NULL,
 	"secret" text NOT NULL
