@@ -26,3 +26,6 @@ export const hasCode = (error: unknown, code: ApiError['code']): error is ApiErr
 
 export const messageOf = (error: unknown) =>
   error instanceof Error ? error.message : 'Something went wrong. Try again.'
+
+/** Deleted or hidden since it was cached, so the cached copy must not show. */
+export const isGone = (error: unknown) => hasCode(error, 'not_found') || hasCode(error, 'forbidden')

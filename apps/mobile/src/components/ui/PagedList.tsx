@@ -1,9 +1,10 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useState, type ReactNode, type Ref } from 'react'
+import { isGone } from '@/services/api-error'
 import { isOnline } from '@/services/online'
 import { Stack } from './Layout'
 import { Notice } from './Notice'
-import { isGone, QueryPending, type QueryState } from './QueryView'
+import { QueryPending, type QueryState } from './QueryView'
 import { SkeletonRows } from './Skeleton'
 
 interface Pages<Item> extends QueryState {

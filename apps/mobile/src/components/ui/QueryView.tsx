@@ -3,7 +3,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import SearchX from 'lucide-react-native/icons/search-x'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import type { ReactNode } from 'react'
-import { hasCode, messageOf } from '@/services/api-error'
+import { isGone, messageOf } from '@/services/api-error'
 import { EmptyState } from './EmptyState'
 import { SkeletonRows } from './Skeleton'
 
@@ -17,9 +17,6 @@ interface PendingProps {
   query: QueryState
   skeleton?: ReactNode
 }
-
-/** Deleted or hidden since it was cached, so the cached copy must not show. */
-export const isGone = (error: unknown) => hasCode(error, 'not_found') || hasCode(error, 'forbidden')
 
 /** What stands in for an answer that has not come: offline, the error, or a skeleton. */
 export function QueryPending({ query, skeleton = <SkeletonRows /> }: PendingProps) {

@@ -1,0 +1,1 @@
+export const MessageButton = (_: { userId: string }) => null

@@ -1,0 +1,1 @@
+export const ReportSheet = (_: { target: { targetType: 'user' | 'dog'; targetId: string } | null; onClose: () => void }) => null

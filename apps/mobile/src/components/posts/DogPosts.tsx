@@ -1,0 +1,1 @@
+export const DogPosts = (_: { dogId: string }) => null

@@ -1,0 +1,1 @@
+export const FounderBadge = (_: { founderNo: number | null; charter: boolean }) => null

@@ -1,0 +1,3 @@
+import type { Dog } from '@romp/shared'
+
+export const MissingDogButton = (_: { dog: Dog }) => null

@@ -1,0 +1,3 @@
+import { useRoute } from './route'
+
+export const useMyDogs = () => useRoute('listMyDogs', {}, { persist: true })

@@ -1,0 +1,2 @@
+export { invalidate, keyOf, updateAnswers } from './keys'
+export { usePages, useRoute, useWrite } from './route'

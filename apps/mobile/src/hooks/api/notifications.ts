@@ -1,0 +1,3 @@
+import { usePages } from './route'
+
+export const useNotifications = () => usePages('listNotifications', {}, { persist: true })

@@ -1,0 +1,13 @@
+export class Listeners<Args extends unknown[] = []> {
+  private readonly all = new Set<(...args: Args) => void>()
+
+  /** Returns the way to stop listening. */
+  readonly add = (listener: (...args: Args) => void) => {
+    this.all.add(listener)
+    return () => void this.all.delete(listener)
+  }
+
+  emit(...args: Args) {
+    for (const listener of [...this.all]) listener(...args)
+  }
+}

@@ -1,0 +1,103 @@
+import { SECOND, type Answer } from '@romp/shared'
+import { focusManager } from '@tanstack/react-query'
+import { z } from 'zod'
+import { setMe } from '@/hooks/api/account'
+import { outbox } from '@/store/outbox'
+import { tokenRefusals, useSession, type Session } from '@/store/session'
+import { openAccountStorage, wipeAccounts } from './account-storage'
+import { restoreClock, setServerTime } from './clock'
+import { deviceStorage } from './device-storage'
+import { onForegroundChange } from './foreground'
+import { request } from './http'
+import { isOnline, onOnlineChange } from './online'
+import { queryClient, resumeCache } from './query-client'
+import { socket } from './socket'
+
+const SESSION_KEY = 'romp.session'
+const SIGN_OUT_WAIT_MS = 4 * SECOND
+
+const savedSession = z.object({ token: z.string(), accountId: z.string() })
+
+let stops: (() => void)[] = []
+
+function catchUp() {
+  outbox.flush()
+  void queryClient.invalidateQueries()
+}
+
+function goLive({ token }: Session) {
+  socket.setOnline(isOnline())
+  socket.start(token)
+  outbox.flush()
+  return [
+    socket.on('hello', ({ serverTime }) => setServerTime(serverTime)),
+    socket.on('tick', ({ serverTime }) => setServerTime(serverTime)),
+    socket.on('refresh', catchUp),
+    socket.onOpen(catchUp),
+    onOnlineChange((online) => {
+      socket.setOnline(online)
+      outbox.flush()
+    }),
+    onForegroundChange((foreground) => {
+      focusManager.setFocused(foreground)
+      if (foreground) socket.wake()
+    }),
+    tokenRefusals.add((refused) => {
+      if (refused === token) void endSession({ expired: true })
+    }),
+    () => socket.stop(),
+    () => focusManager.setFocused(undefined),
+  ]
+}
+
+async function openSession(session: Session, beforeShowing?: () => void) {
+  await wipeAccounts(deviceStorage.data, { except: session.accountId })
+  const { storage, close } = openAccountStorage(deviceStorage.data, session.accountId)
+  const stopSaving = await resumeCache(storage)
+  await outbox.open(storage)
+  beforeShowing?.()
+  useSession.setState({ session, expired: false })
+  stops = [close, stopSaving, () => outbox.close(), ...goLive(session)]
+}
+
+async function readSavedSession() {
+  const text = await deviceStorage.secrets.getItem(SESSION_KEY)
+  return text === null ? undefined : savedSession.parse(JSON.parse(text))
+}
+
+/** An expired session leaves its cache and unsent writes, for the same account to take up again. */
+export async function endSession({ expired = false } = {}) {
+  const { session } = useSession.getState()
+  for (const stop of stops.splice(0)) stop()
+  useSession.setState({ session: null, expired })
+  queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getServerInfo' })
+  queryClient.getMutationCache().clear()
+  // Another browser tab may have signed in since.
+  if ((await readSavedSession())?.token !== session?.token) return
+  await deviceStorage.secrets.removeItem(SESSION_KEY)
+  if (!expired) await wipeAccounts(deviceStorage.data)
+}
+
+export async function restoreSession() {
+  try {
+    const [session] = await Promise.all([readSavedSession(), restoreClock()])
+    if (session) await openSession(session)
+  } catch {
+    // A keychain restored from another phone cannot be read, and signing in again mends that.
+  }
+  useSession.setState({ restored: true })
+}
+
+export async function beginSession({ token, user }: Answer<'signIn'>, { isDemo = false } = {}) {
+  const session = { token, accountId: user.id }
+  deviceStorage.keepToTab(isDemo)
+  await deviceStorage.secrets.setItem(SESSION_KEY, JSON.stringify(session))
+  await openSession(session, () => setMe(user))
+}
+
+/** Works offline too: the device forgets the token whether or not the server heard. */
+export async function signOut() {
+  socket.stop()
+  await request('signOut', {}, { timeoutMs: SIGN_OUT_WAIT_MS }).catch(() => undefined)
+  await endSession()
+}
