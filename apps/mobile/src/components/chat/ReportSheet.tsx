@@ -1,1 +1,4 @@
-export const ReportSheet = (_: { target: { targetType: 'user' | 'dog'; targetId: string } | null; onClose: () => void }) => null
+export const ReportSheet = (_: {
+  target: { targetType: 'user' | 'dog'; targetId: string } | null
+  onClose: () => void
+}) => null

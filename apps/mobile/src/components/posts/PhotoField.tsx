@@ -1,1 +1,6 @@
-export const PhotoField = (_: { label: string; value: string | null; onChange: (url: string | null) => void; onBusy?: (busy: boolean) => void }) => null
+export const PhotoField = (_: {
+  label: string
+  value: string | null
+  onChange: (url: string | null) => void
+  onBusy?: (busy: boolean) => void
+}) => null
