@@ -1,6 +1,5 @@
 import { SECOND, type Answer } from '@romp/shared'
 import { focusManager } from '@tanstack/react-query'
-import { z } from 'zod'
 import { setMe } from '@/hooks/api/account'
 import { outbox } from '@/store/outbox'
 import { tokenRefusals, useSession, type Session } from '@/store/session'
@@ -13,10 +12,9 @@ import { isOnline, onOnlineChange } from './online'
 import { queryClient, resumeCache } from './query-client'
 import { socket } from './socket'
 
-const SESSION_KEY = 'romp.session'
+const TOKEN_KEY = 'romp.token'
+const ACCOUNT_KEY = 'romp.account-id'
 const SIGN_OUT_WAIT_MS = 4 * SECOND
-
-const savedSession = z.object({ token: z.string(), accountId: z.string() })
 
 let stops: (() => void)[] = []
 
@@ -52,6 +50,8 @@ function goLive({ token }: Session) {
 
 async function openSession(session: Session, beforeShowing?: () => void) {
   await wipeAccounts(deviceStorage.data, { except: session.accountId })
+  await deviceStorage.data.setItem(ACCOUNT_KEY, session.accountId)
+  await deviceStorage.secrets.setItem(TOKEN_KEY, session.token)
   const { storage, close } = openAccountStorage(deviceStorage.data, session.accountId)
   const stopSaving = await resumeCache(storage)
   await outbox.open(storage)
@@ -60,9 +60,13 @@ async function openSession(session: Session, beforeShowing?: () => void) {
   stops = [close, stopSaving, () => outbox.close(), ...goLive(session)]
 }
 
-async function readSavedSession() {
-  const text = await deviceStorage.secrets.getItem(SESSION_KEY)
-  return text === null ? undefined : savedSession.parse(JSON.parse(text))
+async function readSavedSession(): Promise<Session | undefined> {
+  const token = await deviceStorage.secrets.getItem(TOKEN_KEY)
+  if (token === null) return undefined
+  // iOS keeps the keychain through a reinstall, so a token can outlive everything else.
+  const accountId =
+    (await deviceStorage.data.getItem(ACCOUNT_KEY)) ?? (await request('getMe', {}, { token })).id
+  return { token, accountId }
 }
 
 /** An expired session leaves its cache and unsent writes, for the same account to take up again. */
@@ -73,8 +77,9 @@ export async function endSession({ expired = false } = {}) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getServerInfo' })
   queryClient.getMutationCache().clear()
   // Another browser tab may have signed in since.
-  if ((await readSavedSession())?.token !== session?.token) return
-  await deviceStorage.secrets.removeItem(SESSION_KEY)
+  if ((await deviceStorage.secrets.getItem(TOKEN_KEY)) !== session?.token) return
+  await deviceStorage.secrets.removeItem(TOKEN_KEY)
+  await deviceStorage.data.removeItem(ACCOUNT_KEY)
   if (!expired) await wipeAccounts(deviceStorage.data)
 }
 
@@ -83,16 +88,14 @@ export async function restoreSession() {
     const [session] = await Promise.all([readSavedSession(), restoreClock()])
     if (session) await openSession(session)
   } catch {
-    // A keychain restored from another phone cannot be read, and signing in again mends that.
+    // The saved session cannot be read or was refused, and signing in again mends that.
   }
   useSession.setState({ restored: true })
 }
 
 export async function beginSession({ token, user }: Answer<'signIn'>, { isDemo = false } = {}) {
-  const session = { token, accountId: user.id }
   deviceStorage.keepToTab(isDemo)
-  await deviceStorage.secrets.setItem(SESSION_KEY, JSON.stringify(session))
-  await openSession(session, () => setMe(user))
+  await openSession({ token, accountId: user.id }, () => setMe(user))
 }
 
 /** Works offline too: the device forgets the token whether or not the server heard. */

@@ -39,6 +39,8 @@ export interface AnyParts {
 
 interface RequestOptions {
   signal?: AbortSignal
+  /** For a call made before there is a session. */
+  token?: string
   /** 20 s by default, and none for an upload. */
   timeoutMs?: number
   /** The multipart body of an upload route. */
@@ -60,10 +62,11 @@ function apiErrorOf(error: unknown): ApiError {
 export async function callRoute<Name extends RouteName>(
   name: Name,
   { params, query, body }: AnyParts = {},
-  { signal, timeoutMs, form, onProgress }: RequestOptions = {},
+  { signal, token, timeoutMs, form, onProgress }: RequestOptions = {},
 ): Promise<Answer<Name>> {
   const route: Route = routes[name]
   const session = route.access === 'public' ? null : useSession.getState().session
+  const bearer = token ?? session?.token
   try {
     const { data } = await http.request<Answer<Name>>({
       method: route.method,
@@ -71,7 +74,7 @@ export async function callRoute<Name extends RouteName>(
       params: query,
       data: form ?? body,
       headers: {
-        ...(session && { Authorization: `Bearer ${session.token}` }),
+        ...(bearer && { Authorization: `Bearer ${bearer}` }),
         // Left alone, axios labels a phone's FormData as URL-encoded, which Android refuses.
         ...(form && { 'Content-Type': 'multipart/form-data' }),
       },
