@@ -33,6 +33,90 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_founder_no_unique" UNIQUE("founder_no")
 );
 --> statement-breakpoint
+CREATE TABLE "admin_actions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"admin_id" uuid,
+	"action" text NOT NULL,
+	"target_type" text NOT NULL,
+	"target_id" text,
+	"detail" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "booking_slots" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"booking_id" uuid NOT NULL,
+	"provider_id" uuid,
+	"lane" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"reserved" boolean NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" uuid NOT NULL,
+	"owner_id" uuid,
+	"provider_id" uuid,
+	"dog_id" uuid,
+	"dog_name" text,
+	"notes" text NOT NULL,
+	"service" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"nights" integer,
+	"sessions" integer,
+	"priority" boolean NOT NULL,
+	"state" text NOT NULL,
+	"ended_by" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"accepted_at" timestamp (3) with time zone,
+	"completed_at" timestamp (3) with time zone,
+	"settled_at" timestamp (3) with time zone,
+	"due_at" timestamp (3) with time zone,
+	"amount_cents" integer NOT NULL,
+	"fee_cents" integer NOT NULL,
+	"charged_cents" integer DEFAULT 0 NOT NULL,
+	"refund_cents" integer NOT NULL,
+	"kept_fee_cents" integer NOT NULL,
+	"provider_cents" integer NOT NULL,
+	"funds" text NOT NULL,
+	"payment_ref" text DEFAULT '' NOT NULL,
+	"payout_account_id" text,
+	"refunded_at" timestamp (3) with time zone,
+	"paid_out_at" timestamp (3) with time zone,
+	"payment_step" integer DEFAULT 0 NOT NULL,
+	"payment_failures" integer DEFAULT 0 NOT NULL,
+	"payment_due_at" timestamp (3) with time zone,
+	"disputed_at" timestamp (3) with time zone,
+	"dispute_reason" text DEFAULT '' NOT NULL,
+	"dispute_outcome" text,
+	"dispute_note" text DEFAULT '' NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	CONSTRAINT "bookings_split_check" CHECK (least(refund_cents, kept_fee_cents, provider_cents) >= 0
+        and (charged_cents = 0 or refund_cents + kept_fee_cents + provider_cents = charged_cents))
+);
+--> statement-breakpoint
+CREATE TABLE "ledger_entries" (
+	"booking_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"cents" integer NOT NULL,
+	"ref" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "ledger_entries_booking_id_kind_pk" PRIMARY KEY("booking_id","kind"),
+	CONSTRAINT "ledger_entries_cents_check" CHECK (cents > 0)
+);
+--> statement-breakpoint
+CREATE TABLE "reviews" (
+	"booking_id" uuid PRIMARY KEY NOT NULL,
+	"author_id" uuid NOT NULL,
+	"provider_id" uuid NOT NULL,
+	"stars" integer NOT NULL,
+	"text" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "dogs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -171,6 +255,23 @@ CREATE TABLE "places" (
 	"cached_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "provider_profiles" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"services" text[] NOT NULL,
+	"rates" jsonb NOT NULL,
+	"packages" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"specialties" text[] DEFAULT '{}' NOT NULL,
+	"about" text DEFAULT '' NOT NULL,
+	"radius_km" integer NOT NULL,
+	"documents" text[] DEFAULT '{}' NOT NULL,
+	"verification" text DEFAULT 'draft' NOT NULL,
+	"verified" boolean GENERATED ALWAYS AS (verification = 'verified') STORED NOT NULL,
+	"rejection_reason" text,
+	"verification_changed_at" timestamp (3) with time zone NOT NULL,
+	"payout_account_id" text
+);
+--> statement-breakpoint
 CREATE TABLE "reports" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"reporter_id" uuid NOT NULL,
@@ -186,6 +287,16 @@ CREATE TABLE "reports" (
 );
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_slots" ADD CONSTRAINT "booking_slots_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "booking_slots" ADD CONSTRAINT "booking_slots_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dogs" ADD CONSTRAINT "dogs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -202,12 +313,27 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_home_index" ON "users" USING btree ("home_lat","home_lng");--> statement-breakpoint
 CREATE INDEX "users_name_index" ON "users" USING gin ("display_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_closed_index" ON "users" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
+CREATE INDEX "admin_actions_time_index" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
+CREATE INDEX "admin_actions_admin_index" ON "admin_actions" USING btree ("admin_id");--> statement-breakpoint
+CREATE INDEX "admin_actions_target_index" ON "admin_actions" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "booking_slots_booking_index" ON "booking_slots" USING btree ("booking_id");--> statement-breakpoint
+CREATE INDEX "booking_slots_provider_index" ON "booking_slots" USING btree ("provider_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_client_index" ON "bookings" USING btree ("owner_id","client_id");--> statement-breakpoint
+CREATE INDEX "bookings_owner_index" ON "bookings" USING btree ("owner_id","state","start");--> statement-breakpoint
+CREATE INDEX "bookings_provider_index" ON "bookings" USING btree ("provider_id","state","start");--> statement-breakpoint
+CREATE INDEX "bookings_dog_index" ON "bookings" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "bookings_due_index" ON "bookings" USING btree ("due_at") WHERE due_at is not null;--> statement-breakpoint
+CREATE INDEX "bookings_payment_due_index" ON "bookings" USING btree ("payment_due_at") WHERE payment_due_at is not null;--> statement-breakpoint
+CREATE INDEX "bookings_dispute_index" ON "bookings" USING btree ("disputed_at","id") WHERE disputed_at is not null;--> statement-breakpoint
+CREATE INDEX "reviews_provider_index" ON "reviews" USING btree ("provider_id","created_at","booking_id");--> statement-breakpoint
+CREATE INDEX "reviews_author_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dogs_owner_client_index" ON "dogs" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "dogs_name_index" ON "dogs" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "dogs_breed_index" ON "dogs" USING gin ("breed" gin_trgm_ops);--> statement-breakpoint
@@ -230,6 +356,7 @@ CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","block
 CREATE INDEX "follows_owner_index" ON "follows" USING btree ("owner_id","follower_id");--> statement-breakpoint
 CREATE INDEX "follows_target_index" ON "follows" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "follows_dog_index" ON "follows" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "provider_profiles_verification_index" ON "provider_profiles" USING btree ("verification","verification_changed_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("target_id","reporter_id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "reports_state_index" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint

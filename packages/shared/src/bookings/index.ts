@@ -1,1 +1,7 @@
 export * from './contract'
+export * from './machine'
+export * from './money'
+export * from './price'
+export * from './providers'
+export * from './schemas'
+export * from './services'
