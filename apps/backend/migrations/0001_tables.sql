@@ -238,6 +238,17 @@ CREATE TABLE "follows" (
 	CONSTRAINT "follows_pkey" PRIMARY KEY("follower_id","target_id")
 );
 --> statement-breakpoint
+CREATE TABLE "loaded_cities" (
+	"digest" text PRIMARY KEY NOT NULL,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "place_words" (
+	"word" text PRIMARY KEY NOT NULL,
+	"uses" integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "places" (
 	"id" text PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -247,12 +258,18 @@ CREATE TABLE "places" (
 	"state" text DEFAULT '' NOT NULL,
 	"lat" double precision NOT NULL,
 	"lng" double precision NOT NULL,
+	"outline" jsonb,
 	"rating" real,
 	"hours_json" jsonb,
 	"fenced" boolean,
 	"water" boolean,
 	"claimed" boolean DEFAULT false NOT NULL,
-	"cached_at" timestamp (3) with time zone NOT NULL
+	"added_by" uuid,
+	"added_at" timestamp (3) with time zone,
+	"cached_at" timestamp (3) with time zone NOT NULL,
+	"time_zone" text NOT NULL,
+	"name_key" text NOT NULL,
+	"words" "tsvector" NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "provider_profiles" (
@@ -313,6 +330,7 @@ ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_users_id_fk" FOREIGN KEY 
 ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN KEY ("follower_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "places" ADD CONSTRAINT "places_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -356,6 +374,15 @@ CREATE INDEX "blocks_blocked_index" ON "blocks" USING btree ("blocked_id","block
 CREATE INDEX "follows_owner_index" ON "follows" USING btree ("owner_id","follower_id");--> statement-breakpoint
 CREATE INDEX "follows_target_index" ON "follows" USING btree ("target_id","created_at");--> statement-breakpoint
 CREATE INDEX "follows_dog_index" ON "follows" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "place_words_prefix_index" ON "place_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "places_nearest_index" ON "places" USING gist (globe_point(lat, lng),"kind");--> statement-breakpoint
+CREATE INDEX "places_fenced_index" ON "places" USING gist (globe_point(lat, lng)) WHERE fenced;--> statement-breakpoint
+CREATE INDEX "places_water_index" ON "places" USING gist (globe_point(lat, lng)) WHERE water;--> statement-breakpoint
+CREATE INDEX "places_area_index" ON "places" USING btree ("kind","lat","lng");--> statement-breakpoint
+CREATE INDEX "places_namesake_index" ON "places" USING btree ("name_key","lat","lng");--> statement-breakpoint
+CREATE INDEX "places_words_index" ON "places" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "places_added_by_index" ON "places" USING btree ("added_by") WHERE added_by is not null;--> statement-breakpoint
+CREATE INDEX "places_added_at_index" ON "places" USING btree ("added_at","id") WHERE added_at is not null;--> statement-breakpoint
 CREATE INDEX "provider_profiles_verification_index" ON "provider_profiles" USING btree ("verification","verification_changed_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("target_id","reporter_id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "reports_state_index" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint

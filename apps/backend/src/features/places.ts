@@ -1,3 +1,4 @@
+import { mountBasemapFiles, placeEndpoints } from '../routes/places'
 import type { Feature } from './feature'
 
-export const placesFeature: Feature = {}
+export const placesFeature: Feature = { endpoints: placeEndpoints, mount: mountBasemapFiles }

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto'
 import type { Context } from '../../src/context'
 import { only } from '../../src/db/rows'
-import { places } from '../../src/db/schema/places'
+import { savePlaces, type PlaceToSave } from '../../src/services/places/store'
 
-export async function addPlace(ctx: Context, place: Partial<typeof places.$inferInsert> = {}) {
+export async function addPlace(ctx: Context, place: Partial<PlaceToSave> = {}) {
   const row = {
     id: `test:${randomUUID()}`,
     kind: 'park' as const,
@@ -12,8 +12,7 @@ export async function addPlace(ctx: Context, place: Partial<typeof places.$infer
     state: 'NY',
     lat: 0,
     lng: 0,
-    cachedAt: ctx.clock.now(),
     ...place,
   }
-  return only(await ctx.db.insert(places).values(row).returning())
+  return only(await savePlaces(ctx, [row]))
 }
