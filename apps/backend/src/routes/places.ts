@@ -36,7 +36,8 @@ export function mountBasemapFiles(router: Router, ctx: Context): void {
       .type('application/geo+json')
       .vary('Accept-Encoding')
       .set('Cache-Control', 'public, max-age=31536000, immutable')
-    if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(layer.gzipped)
+    if (request.acceptsEncodings('gzip'))
+      response.set('Content-Encoding', 'gzip').send(layer.gzipped)
     else response.send(await promisify(gunzip)(layer.gzipped))
   })
 }

@@ -34,7 +34,12 @@ test('a duplicate is refused, naming the park that is there', async () => {
 })
 
 test("a pin inside a large park's outline is that park", async () => {
-  const edge: [number, number][] = [[9.99, 49.99], [10.01, 49.99], [10, 50.02], [9.99, 49.99]]
+  const edge: [number, number][] = [
+    [9.99, 49.99],
+    [10.01, 49.99],
+    [10, 50.02],
+    [9.99, 49.99],
+  ]
   await server.addPlace({ name: 'Stadtwald', lat: 50, lng: 10, outline: [[edge]] })
   await expect(add(sam, { lat: 50.01, lng: 10 })).rejects.toThrow('Stadtwald is already on the map')
 })

@@ -95,7 +95,12 @@ test('the order is that of true distance, for rare and common words, across 180Â
   const vets = Array.from({ length: 900 }, (_, at) => {
     const point = anywhere()
     const words = ['Clinic', at % 40 === 0 && 'Rare', point.lat > 80 && 'Polar']
-    return { ...point, id: `far:${at}`, kind: 'vet' as const, name: words.filter(Boolean).join(' ') }
+    return {
+      ...point,
+      id: `far:${at}`,
+      kind: 'vet' as const,
+      name: words.filter(Boolean).join(' '),
+    }
   })
   await savePlaces(server.ctx, vets)
 

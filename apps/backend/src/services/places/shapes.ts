@@ -37,6 +37,8 @@ export function pinOf(outline: Outline): Point {
   const precision = Math.max(east - west, north - south) * PIN_PRECISION
   // A sliver takes many times longer to search, and any point of it will do.
   const isSliver = Math.min(east - west, north - south) < precision / 10
-  const [lng = west, lat = south] = isSliver ? (largest[0]?.[0] ?? []) : polylabel(largest, precision / 10)
+  const [lng = west, lat = south] = isSliver
+    ? (largest[0]?.[0] ?? [])
+    : polylabel(largest, precision / 10)
   return { lat, lng }
 }

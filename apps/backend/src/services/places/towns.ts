@@ -80,7 +80,14 @@ class Towns {
     const { names, lats, lngs } = this.list
     const { state = '', country = '', label = '' } = this.regionAt(at) ?? {}
     const name = names[at] ?? ''
-    return { name, state, country, label: `${name}, ${label}`, lat: lats[at] ?? 0, lng: lngs[at] ?? 0 }
+    return {
+      name,
+      state,
+      country,
+      label: `${name}, ${label}`,
+      lat: lats[at] ?? 0,
+      lng: lngs[at] ?? 0,
+    }
   }
 }
 
