@@ -1,21 +1,19 @@
 import cors from 'cors'
-import { sql } from 'drizzle-orm'
 import express from 'express'
-import { rateLimit } from 'express-rate-limit'
 import helmet from 'helmet'
-import { MINUTE } from '@romp/shared'
 import type { Context } from './context'
-import { Refusal } from './errors'
+import { timeRequests } from './metrics'
 import { endpointRouter } from './middleware/endpoints'
 import { answerFailure, unknownRoute } from './middleware/failures'
+import type { FloodGuard } from './middleware/flood-guard'
+import { health } from './middleware/health'
 import { webBuilds } from './middleware/web-builds'
 
 const MAX_JSON_BYTES = 100 * 1024
-/** Per address and node. A mobile network puts many phones behind one address. */
-const REQUESTS_PER_MINUTE = 12_000
 
-export function createApp(ctx: Context): express.Express {
-  const app = express().set('etag', false)
+export function createApp(ctx: Context, guard: FloodGuard, stopping: AbortSignal): express.Express {
+  const app = express().set('etag', false).set('trust proxy', guard.trusts)
+  if (ctx.settings.METRICS_PORT) app.use(timeRequests(ctx))
   app.use(
     helmet({
       contentSecurityPolicy: {
@@ -30,19 +28,10 @@ export function createApp(ctx: Context): express.Express {
     }),
     // Sessions are bearer tokens, never cookies, so another origin gains nothing by calling.
     cors(),
-    rateLimit({
-      windowMs: MINUTE,
-      limit: REQUESTS_PER_MINUTE * ctx.settings.RATE_LIMIT_FACTOR,
-      legacyHeaders: false,
-      handler: (_request, _response, next) =>
-        next(new Refusal('rate_limited', 'Too many requests. Try again in a minute.')),
-    }),
+    guard.handlers,
     express.json({ limit: MAX_JSON_BYTES }),
+    health(ctx, stopping),
   )
-  app.get('/health', async (_request, response) => {
-    await ctx.db.execute(sql`select 1`)
-    response.json({ status: 'ok' })
-  })
   app.use(
     endpointRouter(
       ctx,

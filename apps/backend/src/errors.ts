@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm'
 import type { z } from 'zod'
 import type { ErrorCode, ErrorContext } from '@romp/shared'
+import { describeOutage } from './runtime/outage'
 
 /** A request that we turn down, with a message fit for the user. */
 export class Refusal extends Error {
@@ -49,5 +50,7 @@ export function asRefusal(error: unknown): Refusal {
   const state = sqlState(error)
   if (state?.startsWith('22')) return new Refusal('invalid_input', 'A value is out of range')
   if (state === '23503') return new Refusal('not_found', 'Something this refers to is gone')
+  const outage = describeOutage(error)
+  if (outage) return new Refusal('unavailable', outage.message, { reason: outage.reason })
   return new Refusal('internal', 'Something went wrong on our side. Please try again.')
 }

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm'
-import { pino, type Logger } from 'pino'
+import { destination, pino, type Logger } from 'pino'
 import type { Settings } from './settings'
 
 export type { Logger }
@@ -13,9 +13,20 @@ function describeError(error: unknown): object {
   return { type: error.name, message: error.message, code, stack: error.stack }
 }
 
+const MAX_UNWRITTEN_BYTES = 1024 * 1024
+
+/** When the log's disk is full, lines are dropped and the server carries on. */
+const standardOutput = destination({ fd: 1, sync: true, maxLength: MAX_UNWRITTEN_BYTES }).on(
+  'error',
+  () => {},
+)
+
 export const createLog = ({ LOG_LEVEL }: Settings): Logger =>
-  pino({
-    level: LOG_LEVEL,
-    serializers: { err: describeError },
-    timestamp: pino.stdTimeFunctions.isoTime,
-  })
+  pino(
+    {
+      level: LOG_LEVEL,
+      serializers: { err: describeError },
+      timestamp: pino.stdTimeFunctions.isoTime,
+    },
+    standardOutput,
+  )

@@ -1,8 +1,18 @@
+import proxyAddress from 'proxy-addr'
 import { z } from 'zod'
 import { OperatorError } from './runtime/operator-error'
 
 const PORT_RANGE = 'Expected a port number, from 0 to 65535'
 const port = z.coerce.number(PORT_RANGE).int(PORT_RANGE).min(0, PORT_RANGE).max(65_535, PORT_RANGE)
+
+function isProxyList(entries: string[]): boolean {
+  try {
+    proxyAddress.compile(entries)
+    return true
+  } catch {
+    return false
+  }
+}
 
 const environment = z.object({
   PORT: port.default(3000).describe('the port to listen on'),
@@ -29,6 +39,17 @@ const environment = z.object({
     .describe('a language model server of your own, for the assistant'),
   ASSISTANT_MODEL: z.string().optional().describe('the model to ask that server for'),
   RATE_LIMIT_FACTOR: z.coerce.number().min(1).default(1).describe('multiplies every rate limit'),
+  TRUST_PROXY: z
+    .string()
+    .transform((list) => list.split(',').map((entry) => entry.trim()))
+    // The library would read a count of hops, such as 1, as an address.
+    .refine((list) => isProxyList(list) && !list.some((entry) => /^\d+$/.test(entry)), {
+      error: 'Expected addresses or subnets, such as loopback,10.0.0.0/8',
+    })
+    .optional()
+    .describe('the proxies whose X-Forwarded-For is believed'),
+  METRICS_PORT: port.optional().describe('a port for Prometheus metrics'),
+  METRICS_HOST: z.string().default('127.0.0.1').describe('the address for those metrics'),
   LOG_LEVEL: z
     .enum(['debug', 'info', 'warn', 'error', 'silent'])
     .default('info')

@@ -23,6 +23,7 @@ export async function withDatabase<Result>(
 export function withContext<Result>(use: (ctx: Context) => Promise<Result>): Promise<Result> {
   return withDatabase(readSettings({ LOG_LEVEL: 'warn', ...process.env }), async (parts) => {
     const ctx = createContext(parts)
+    await ctx.bus.start()
     try {
       return await use(ctx)
     } finally {

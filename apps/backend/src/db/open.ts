@@ -15,6 +15,7 @@ export type Db = PgDatabase<NodePgQueryResultHKT>
 export interface Database {
   db: Db
   pool: Pool
+  source: DatabaseSource
   engine: 'embedded' | 'postgres'
   /** Does what autovacuum and the checkpointer would, since the embedded engine has neither. */
   maintain(): Promise<void>
@@ -44,7 +45,7 @@ export async function openDatabase(
   log: Pick<Logger, 'warn'>,
 ): Promise<Database> {
   const isEmbedded = source.kind !== 'postgres'
-  const engine = isEmbedded ? await startEmbeddedEngine(source) : postgresEngine(source.url)
+  const engine = isEmbedded ? await startEmbeddedEngine(source, log) : postgresEngine(source.url)
   const pool = createPool(engine.poolConfig, log)
   const close = async () => {
     await pool.end()
@@ -61,6 +62,7 @@ export async function openDatabase(
   return {
     db: drizzle(pool, { casing: 'snake_case' }),
     pool,
+    source,
     engine: isEmbedded ? 'embedded' : 'postgres',
     async maintain() {
       if (!isEmbedded) return

@@ -7,11 +7,18 @@ const CONNECTION_WAIT_MS = 30_000
 /** A pool that outlives a database restart. */
 export function createPool(config: pg.PoolConfig, log: Pick<Logger, 'warn'>): pg.Pool {
   const pool = new pg.Pool({ connectionTimeoutMillis: CONNECTION_WAIT_MS, ...config })
-  pool.on('error', (error) => log.warn({ reason: error.message }, 'lost a database connection'))
+  const lent = new WeakSet<pg.PoolClient>()
+  pool.on('acquire', (client) => lent.add(client))
+  pool.on('release', (_error, client) => lent.delete(client))
+  pool.on('error', (error) => log.warn({ reason: error.message }, 'Lost a database connection'))
   pool.on('connect', (client) => {
-    // The pool listens only to idle connections, and an unheard error would end the process.
-    // Whoever holds this one learns of the failure from their query.
-    client.on('error', () => {})
+    // The pool listens only to idle connections, and Drizzle never gives back one whose BEGIN
+    // failed, so a lost one is taken back here. Its holder learns of the loss from their query.
+    client.on('error', (error) => {
+      if (!lent.has(client)) return
+      client.release(error)
+      client.release = () => {}
+    })
   })
   return pool
 }

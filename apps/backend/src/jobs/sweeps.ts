@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises'
 import type { Context } from '../context'
+import { metricsOf } from '../metrics'
 
 /**
  * Acts on deadlines that have passed by `now`. Every node runs every sweep, from its start, so a
@@ -18,9 +19,10 @@ export function startSweeps(ctx: Context, sweeps: Sweep[]): () => Promise<void> 
     const pause = new AbortController()
     const loop = async () => {
       while (!stopped) {
-        await sweep
-          .run(ctx, ctx.clock.now())
-          .catch((err: unknown) => ctx.log.error({ err, sweep: sweep.name }, 'A sweep failed'))
+        await sweep.run(ctx, ctx.clock.now()).catch((err: unknown) => {
+          metricsOf(ctx).sweepFailures.inc({ sweep: sweep.name })
+          ctx.log.error({ err, sweep: sweep.name }, 'A sweep failed')
+        })
         await sleep(sweep.everyMs, undefined, { signal: pause.signal }).catch(() => undefined)
       }
     }

@@ -28,6 +28,7 @@ export function answerFailure(ctx: Context): ErrorRequestHandler {
     const requestId = randomUUID()
     const facts = { requestId, method: request.method, path: request.path, code }
     if (code === 'internal') ctx.log.error({ ...facts, err }, 'A request failed')
+    else if (code === 'unavailable') ctx.log.warn({ ...facts, err }, 'A request must wait')
     else ctx.log.debug(facts, 'A request was refused')
     if (context?.retryAt) {
       const waitMs = Date.parse(context.retryAt) - ctx.clock.now().getTime()

@@ -14,6 +14,8 @@ export class Connection {
   private secondsUnspoken = 0
   private secondsUnheard = 0
   private frameAllowance = FRAME_LIMIT.count
+  /** Set when the socket was dropped for not reading. */
+  wasTooSlow = false
   private waitingTasks = 0
   private lastTask: Promise<void> | undefined
 
@@ -34,7 +36,10 @@ export class Connection {
   /** A client too slow to read is dropped, and takes snapshots when it returns. */
   write(frame: string | Buffer): void {
     if (!this.isOpen) return
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) return this.socket.terminate()
+    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+      this.wasTooSlow = true
+      return this.socket.terminate()
+    }
     this.secondsUnspoken = 0
     this.socket.send(frame, AS_TEXT)
   }
@@ -55,13 +60,9 @@ export class Connection {
     return turn
   }
 
-  noteHeard(): void {
-    this.secondsUnheard = 0
-  }
-
   /** Counts a frame, and closes the socket if it is one too many. */
   admitFrame(): boolean {
-    this.noteHeard()
+    this.secondsUnheard = 0
     if (--this.frameAllowance < 0 || this.waitingTasks >= FRAME_LIMIT.count) {
       this.close(CLOSE_CODE.overLimit, 'Too many frames')
     }

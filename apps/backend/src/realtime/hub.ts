@@ -2,12 +2,16 @@ import { z } from 'zod'
 import { clientFrame, CLOSE_CODE, SECOND, type ReceivedFrame } from '@romp/shared'
 import type { Context } from '../context'
 import { asRefusal, parsed, Refusal } from '../errors'
+import { metricsOf } from '../metrics'
+import { UnderWay } from '../runtime/under-way'
 import { sessionsEnded } from '../services/accounts/sessions'
 import type { Connection } from './connection'
+import { dismissGradually } from './dismissal'
 import { SetMap } from './set-map'
 import { encodeEvent, frameOf, framesForPeople } from './tell'
 
 const MAX_SOCKETS_PER_ACCOUNT = 20
+const FINISH_FRAMES_WITHIN_MS = 5 * SECOND
 
 type FrameType = ReceivedFrame['type']
 type FrameOf<Type extends FrameType> = Extract<ReceivedFrame, { type: Type }>
@@ -31,8 +35,14 @@ export class Hub {
   private readonly openHandlers: ((connection: Connection) => void)[] = []
   private readonly closeHandlers: ((connection: Connection) => void)[] = []
   private readonly timer = setInterval(() => this.passSecond(), SECOND)
+  private readonly frames = new UnderWay()
+  private isClosing = false
 
   constructor(private readonly ctx: Context) {
+    ctx.bus.onGap(() => {
+      metricsOf(ctx).gaps.inc()
+      void this.dismissAll(CLOSE_CODE.resync, 'Events may have been missed')
+    })
     framesForPeople.subscribe(ctx, ({ userIds, frame }) => {
       for (const userId of userIds) for (const each of this.socketsOf(userId)) each.write(frame)
     })
@@ -41,6 +51,11 @@ export class Hub {
         if (sessionIds.includes(each.sessionId)) each.close(CLOSE_CODE.signedOut, 'Signed out')
       }
     })
+  }
+
+  /** A socket is let in only while this node can keep it up to date. */
+  get isAdmitting(): boolean {
+    return !this.isClosing && this.ctx.bus.isLive
   }
 
   socketsOf(userId: string): ReadonlySet<Connection> {
@@ -73,6 +88,7 @@ export class Hub {
   }
 
   remove(connection: Connection): void {
+    if (connection.wasTooSlow) metricsOf(this.ctx).slowSockets.inc()
     this.connections.delete(connection)
     this.byUser.delete(connection.userId, connection)
     for (const handler of this.closeHandlers) handler(connection)
@@ -81,6 +97,7 @@ export class Hub {
   async receive(connection: Connection, text: string): Promise<void> {
     if (!connection.admitFrame()) return
     let sent: unknown
+    this.frames.begin()
     try {
       sent = readJson(text)
       const frame = parsed(clientFrame, sent)
@@ -90,12 +107,20 @@ export class Hub {
       if (code === 'internal') this.ctx.log.error({ err }, 'A frame failed')
       const clientId = withClientId.safeParse(sent).data?.clientId
       connection.send({ type: 'error', code, message, context, clientId })
+    } finally {
+      this.frames.end()
     }
   }
 
-  close(): void {
+  async close(): Promise<void> {
+    this.isClosing = true
+    await this.dismissAll(CLOSE_CODE.restarting, 'Restarting')
+    await this.frames.finished(FINISH_FRAMES_WITHIN_MS)
     clearInterval(this.timer)
-    for (const each of this.connections) each.close(CLOSE_CODE.restarting, 'Restarting')
+  }
+
+  private dismissAll(code: number, reason: string): Promise<void> {
+    return dismissGradually(this.connections, (each) => each.close(code, reason))
   }
 
   private passSecond(): void {

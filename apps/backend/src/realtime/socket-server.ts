@@ -1,12 +1,16 @@
 import type { IncomingMessage, Server } from 'node:http'
 import { WebSocket, WebSocketServer } from 'ws'
-import { CLOSE_CODE, SOCKET_PATH, SOCKET_PROTOCOL } from '@romp/shared'
+import { CLOSE_CODE, SECOND, SOCKET_PATH, SOCKET_PROTOCOL } from '@romp/shared'
 import type { Context } from '../context'
+import type { FloodGuard } from '../middleware/flood-guard'
 import { findSession, sessionsEnded } from '../services/accounts/sessions'
 import { Connection } from './connection'
 import type { Hub } from './hub'
 
 const MAX_FRAME_BYTES = 32 * 1024
+
+/** A peer that ignores our close frame is cut off. The option is newer than ws's types. */
+const CLOSE_PROMPTLY = { closeTimeout: 3 * SECOND }
 
 const ignore = () => undefined
 
@@ -16,8 +20,9 @@ function tokenOf(request: IncomingMessage): string {
 }
 
 /** Signs sockets in and hands them to the hub. */
-export function acceptSockets(server: Server, hub: Hub, ctx: Context): void {
+export function acceptSockets(server: Server, hub: Hub, guard: FloodGuard, ctx: Context): void {
   const sockets = new WebSocketServer({
+    ...CLOSE_PROMPTLY,
     noServer: true,
     path: SOCKET_PATH,
     clientTracking: false,
@@ -31,21 +36,27 @@ export function acceptSockets(server: Server, hub: Hub, ctx: Context): void {
     for (const ended of signingIn) ended.push(...sessionIds)
   })
 
-  async function signIn(socket: WebSocket, token: string) {
+  async function signIn(socket: WebSocket, request: IncomingMessage) {
+    if (!(await guard.admitsSocket(request))) {
+      return socket.close(CLOSE_CODE.overLimit, 'Too many requests')
+    }
     const ended: string[] = []
     signingIn.add(ended)
-    const session = await findSession(ctx, token).finally(() => signingIn.delete(ended))
+    const session = await findSession(ctx, tokenOf(request)).finally(() => signingIn.delete(ended))
     if (socket.readyState !== WebSocket.OPEN) return
     // A browser cannot read the status of a refused handshake, but it can read a close code.
     if (!session || ended.includes(session.id)) {
       return socket.close(CLOSE_CODE.signedOut, 'Sign in again')
     }
+    if (!hub.isAdmitting) return socket.close(CLOSE_CODE.restarting, 'Try again')
     serve(socket, new Connection(socket, session.user.id, session.id))
   }
 
   function serve(socket: WebSocket, connection: Connection) {
     socket.on('message', (data: Buffer) => void hub.receive(connection, data.toString()))
-    socket.on('pong', () => connection.noteHeard())
+    // Each ping is answered, so pings count against the limit as any frame does.
+    socket.on('ping', () => connection.admitFrame())
+    socket.on('pong', () => connection.admitFrame())
     socket.on('close', () => hub.remove(connection))
     hub.add(connection)
   }
@@ -53,9 +64,9 @@ export function acceptSockets(server: Server, hub: Hub, ctx: Context): void {
   function accept(socket: WebSocket, request: IncomingMessage) {
     socket.on('error', ignore)
     socket.pause()
-    signIn(socket, tokenOf(request))
+    signIn(socket, request)
       .catch((err: unknown) => {
-        ctx.log.error({ err }, 'A socket could not be signed in')
+        ctx.log.warn({ err }, 'A socket could not be signed in')
         socket.close(CLOSE_CODE.restarting, 'Try again')
       })
       .finally(() => socket.resume())

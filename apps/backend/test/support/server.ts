@@ -9,7 +9,7 @@ import { createLog } from '../../src/log'
 import { startServer } from '../../src/server'
 import { readSettings } from '../../src/settings'
 import { httpClient } from './client'
-import { testDatabase } from './database'
+import { testDatabase, type TestDatabase } from './database'
 import { addPlace } from './places'
 import { TestSocket } from './socket'
 
@@ -36,6 +36,8 @@ export interface TestServerOptions {
   /** Environment variables. Rate limits are lifted unless RATE_LIMIT_FACTOR is given. */
   settings?: Record<string, string>
   engine?: 'postgres'
+  /** Instead of a fresh one. It is dropped when the server stops. */
+  database?: TestDatabase
   /** The clock starts at the real time and runs, and so do the sweeps, as a browser test needs. */
   running?: boolean
   prepare?: (ctx: Context) => Promise<void>
@@ -57,7 +59,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     ...options.settings,
   })
   const log = createLog(settings)
-  const fresh = await testDatabase(options.engine)
+  const fresh = options.database ?? (await testDatabase(options.engine))
   const database = await openDatabase(fresh.source, log)
   const clock = running
     ? new TestClock(Date.now, new Date())
@@ -99,6 +101,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     database,
     get ctx() {
       return server.ctx
+    },
+    get hub() {
+      return server.hub
     },
     /** Calls without signing in. */
     call: httpClient(url),

@@ -5,11 +5,13 @@ import { MessageChannel, type MessagePort, type Worker } from 'node:worker_threa
 export class ThreadSocket extends Duplex {
   private readonly port: MessagePort
 
-  constructor(engine: Worker) {
+  /** With no engine, the connection ends at once. */
+  constructor(engine: Worker | undefined) {
     super()
     const { port1, port2 } = new MessageChannel()
     this.port = port1
-    engine.postMessage(port2, [port2])
+    if (engine) engine.postMessage(port2, [port2])
+    else port2.close()
     port1.on('message', (chunks: Uint8Array[]) => this.push(Buffer.concat(chunks)))
     port1.on('close', () => this.destroy())
   }
