@@ -1,3 +1,4 @@
 export * from './cells'
 export * from './contract'
 export * from './projection'
+export * from './theme'

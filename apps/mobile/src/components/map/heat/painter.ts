@@ -1,0 +1,80 @@
+// Not the package's root, which on the web cannot be loaded before CanvasKit.
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  TileMode,
+  type SkCanvas,
+  type Skia,
+  type SkShader,
+} from '@shopify/react-native-skia/lib/module/skia/types'
+import type { MapView } from '../view'
+import type { HeatField } from './field'
+import { rampOf, type HeatLook } from './scale'
+
+export type SkiaParts = Pick<
+  Skia,
+  'Data' | 'Image' | 'Paint' | 'Point' | 'RuntimeEffect' | 'Shader'
+>
+
+const COLOUR_BY_STRENGTH = `
+  uniform shader field;
+  uniform shader ramp;
+  half4 main(float2 at) { return ramp.eval(float2(field.eval(at).a, 0)); }
+`
+
+/** Colours a field of strengths. It is one draw call, however many parks are lit. */
+export class HeatPainter {
+  private readonly effect
+  private readonly paint
+  private ramp?: SkShader
+  private strengths?: SkShader
+
+  constructor(private readonly skia: SkiaParts) {
+    this.effect = skia.RuntimeEffect.Make(COLOUR_BY_STRENGTH)
+    this.paint = skia.Paint()
+  }
+
+  setLook(look: HeatLook) {
+    const { Shader } = this.skia
+    const [start, end] = [this.skia.Point(0, 0), this.skia.Point(1, 0)]
+    this.ramp?.dispose()
+    this.ramp = Shader.MakeLinearGradient(start, end, rampOf(look), null, TileMode.Clamp)
+    this.compose()
+  }
+
+  /** Takes a copy of the field as it is now. */
+  load({ columns: width, rows: height, cells }: HeatField) {
+    const format = { width, height, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul }
+    const bytes = this.skia.Data.fromBytes(cells)
+    const image = this.skia.Image.MakeImage(format, bytes, width)
+    this.strengths?.dispose()
+    const { Clamp } = TileMode
+    this.strengths = image?.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None)
+    image?.dispose()
+    bytes.dispose()
+    this.compose()
+  }
+
+  draw(canvas: SkCanvas, field: HeatField, view: MapView) {
+    if (!this.effect || !this.ramp || !this.strengths) return
+    const { left, top, scale } = field.placeIn(view)
+    canvas.save()
+    canvas.translate(left, top)
+    canvas.scale(scale, scale)
+    canvas.drawRect({ x: 0, y: 0, width: field.columns, height: field.rows }, this.paint)
+    canvas.restore()
+  }
+
+  dispose() {
+    for (const held of [this.strengths, this.ramp, this.paint, this.effect]) held?.dispose()
+  }
+
+  private compose() {
+    if (!this.effect || !this.ramp || !this.strengths) return
+    const shader = this.effect.makeShaderWithChildren([], [this.strengths, this.ramp])
+    this.paint.setShader(shader)
+    shader.dispose()
+  }
+}

@@ -1,0 +1,18 @@
+import { useState, useSyncExternalStore } from 'react'
+import { Dimensions } from 'react-native'
+import { COLUMN_WIDTH } from '@/theme'
+import { Camera } from './camera'
+import type { Pose, Size } from './view'
+
+/** Until the map has been measured it is taken to fill the app's column. */
+export function useCamera(start: (size: Size) => Pose, height?: number): Camera {
+  const [camera] = useState(() => {
+    const window = Dimensions.get('window')
+    const size = { width: Math.min(window.width, COLUMN_WIDTH), height: height ?? window.height }
+    return new Camera({ ...size, ...start(size) })
+  })
+  return camera
+}
+
+export const useRestingView = (camera: Camera) =>
+  useSyncExternalStore(camera.rests.add, () => camera.resting)
