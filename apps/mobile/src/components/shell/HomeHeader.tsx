@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/navigation'
 
 export function HomeHeader() {
   const navigation = useAppNavigation()
-  const unread = useNotifications().data?.pages[0]?.unreadCount ?? 0
+  const unread = useNotifications().unreadCount
   return (
     <Row gap="none">
       <IconButton icon={Search} label="Search" onPress={() => navigation.navigate('Search')} />
