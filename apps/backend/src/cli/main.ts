@@ -2,6 +2,7 @@ import { Command } from 'commander'
 import manifest from '../../../../package.json' with { type: 'json' }
 import { describeSettings } from '../settings'
 import { adminCommand } from './admin'
+import { dbCommand } from './db'
 import { demoCommand } from './demo'
 import { explain } from './explain'
 import { serveCommand } from './serve'
@@ -12,6 +13,7 @@ const program = new Command('romp')
   .addCommand(demoCommand())
   .addCommand(serveCommand())
   .addCommand(adminCommand())
+  .addCommand(dbCommand())
   .addHelpText('after', `\nSettings, from the environment:\n${describeSettings()}`)
 
 try {
