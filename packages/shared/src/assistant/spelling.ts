@@ -1,0 +1,51 @@
+import editDistance from 'damerau-levenshtein'
+
+/** Lower-case words with no accents or punctuation, joined by single spaces. */
+export const plainWords = (text: string) =>
+  text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’‘`]/g, '')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .trim()
+
+/** The words that a frightened owner is most likely to mistype, and that matter most. */
+const KEY_WORDS = `
+  acetaminophen adderall alcohol anaphylactic antifreeze attacked batteries battery bleach bleeding
+  bloat bloated blood bloody breathe breathing broken caffeine cannabis chocolate choking cigarette
+  collapse collapsed convulsing convulsions detergent diarrhea drowned drowning electrocuted fainted
+  fertilizer foaming garlic gasping grapes heatstroke hemorrhage hypothermia ibuprofen macadamia
+  marijuana medication medicine mushroom mushrooms naproxen nicotine onion onions overdose overheated
+  paracetamol paralyzed pesticide poison poisoned raisin raisins rattlesnake retching seizing seizure
+  seizures staggering stomach swallowed swelling swollen tongue tylenol unconscious unresponsive
+  vomited vomiting wheezing xylitol`
+  .trim()
+  .split(/\s+/)
+
+/** Real words that lie a slip away from a key word, and are left as they are. */
+const LOOK_ALIKES = new Set(
+  `
+  LOOKALIKES`
+    .trim()
+    .split(/\s+/),
+)
+
+const SHORTEST_MENDED = 4
+const SHORTEST_WITH_TWO_SLIPS = 7
+
+function mendWord(word: string): string {
+  if (word.length < SHORTEST_MENDED || LOOK_ALIKES.has(word)) return word
+  let best = { word, steps: Infinity }
+  for (const key of KEY_WORDS) {
+    const allowed = key.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2
+    if (Math.abs(key.length - word.length) > allowed) continue
+    const { steps } = editDistance(word, key)
+    // A wrong first letter is rare, and is what parts most real words from a key word.
+    const cost = steps + (word[0] === key[0] ? 0 : 1)
+    if (cost <= allowed && cost < best.steps) best = { word: key, steps: cost }
+  }
+  return best.word
+}
+
+/** Takes the output of `plainWords`. */
+export const mendSpelling = (words: string) => words.split(' ').map(mendWord).join(' ')
