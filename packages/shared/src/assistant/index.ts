@@ -1,1 +1,3 @@
 export * from './contract'
+export * from './emergency'
+export { plainWords } from './spelling'

@@ -31,18 +31,28 @@ const LOOK_ALIKES = new Set(
 )
 
 const SHORTEST_MENDED = 4
-const SHORTEST_WITH_TWO_SLIPS = 7
+const SHORTEST_BY_SOUND = 7
 
+/** Roughly how a word sounds: its consonants, without doubles. */
+const soundOf = (word: string) =>
+  word
+    .replace(/ph/g, 'f')
+    .replace(/[xz]|sh/g, 's')
+    .replace(/(?!^)[aeiouyh]/g, '')
+    .replace(/(.)\1+/g, '$1')
+
+const KEYS = KEY_WORDS.map((key) => ({ key, sound: soundOf(key) }))
+
+/** Mends one slip of the finger, or up to three in a long word that still sounds the same. */
 function mendWord(word: string): string {
   if (word.length < SHORTEST_MENDED || LOOK_ALIKES.has(word)) return word
+  const sound = soundOf(word)
   let best = { word, steps: Infinity }
-  for (const key of KEY_WORDS) {
-    const allowed = key.length < SHORTEST_WITH_TWO_SLIPS ? 1 : 2
-    if (Math.abs(key.length - word.length) > allowed) continue
+  for (const { key, sound: keySound } of KEYS) {
+    const allowed = key.length >= SHORTEST_BY_SOUND && sound === keySound ? 3 : 1
+    if (sound[0] !== keySound[0] || Math.abs(key.length - word.length) > allowed) continue
     const { steps } = editDistance(word, key)
-    // A wrong first letter is rare, and is what parts most real words from a key word.
-    const cost = steps + (word[0] === key[0] ? 0 : 1)
-    if (cost <= allowed && cost < best.steps) best = { word: key, steps: cost }
+    if (steps <= allowed && steps < best.steps) best = { word: key, steps }
   }
   return best.word
 }
