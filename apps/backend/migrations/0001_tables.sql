@@ -43,6 +43,25 @@ CREATE TABLE "admin_actions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "assistant_messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "assistant_messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"user_id" uuid NOT NULL,
+	"dog_id" uuid,
+	"client_id" uuid,
+	"role" text NOT NULL,
+	"text" text NOT NULL,
+	"source" text,
+	"vets" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "assistant_usage" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"used" integer NOT NULL,
+	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "booking_slots" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"booking_id" uuid NOT NULL,
@@ -272,6 +291,32 @@ CREATE TABLE "places" (
 	"words" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "founder_counter" (
+	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"issued" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "subscriptions" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"period_end" timestamp (3) with time zone NOT NULL,
+	"renews" boolean NOT NULL,
+	"founder_no" integer
+);
+--> statement-breakpoint
+CREATE TABLE "support_tickets" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"subject" text NOT NULL,
+	"message" text NOT NULL,
+	"priority" boolean NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"reply" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"resolved_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "provider_profiles" (
 	"user_id" uuid PRIMARY KEY NOT NULL,
 	"kind" text NOT NULL,
@@ -303,8 +348,28 @@ CREATE TABLE "reports" (
 	"resolved_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "lost_reports" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"poster_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"dog_name" text,
+	"breed" text NOT NULL,
+	"description" text NOT NULL,
+	"photos" text[] NOT NULL,
+	"last_seen_lat" double precision NOT NULL,
+	"last_seen_lng" double precision NOT NULL,
+	"last_seen_at" timestamp (3) with time zone NOT NULL,
+	"state" text DEFAULT 'open' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closes_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "assistant_usage" ADD CONSTRAINT "assistant_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_slots" ADD CONSTRAINT "booking_slots_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "booking_slots" ADD CONSTRAINT "booking_slots_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "bookings" ADD CONSTRAINT "bookings_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -331,9 +396,12 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN K
 ALTER TABLE "follows" ADD CONSTRAINT "follows_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_users_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "lost_reports" ADD CONSTRAINT "lost_reports_poster_id_users_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_home_index" ON "users" USING btree ("home_lat","home_lng");--> statement-breakpoint
 CREATE INDEX "users_name_index" ON "users" USING gin ("display_name" gin_trgm_ops);--> statement-breakpoint
@@ -341,6 +409,9 @@ CREATE INDEX "users_closed_index" ON "users" USING btree ("closed_at") WHERE clo
 CREATE INDEX "admin_actions_time_index" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "admin_actions_admin_index" ON "admin_actions" USING btree ("admin_id");--> statement-breakpoint
 CREATE INDEX "admin_actions_target_index" ON "admin_actions" USING btree ("target_id");--> statement-breakpoint
+CREATE INDEX "assistant_messages_user_index" ON "assistant_messages" USING btree ("user_id","seq");--> statement-breakpoint
+CREATE INDEX "assistant_messages_dog_index" ON "assistant_messages" USING btree ("dog_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "assistant_messages_client_index" ON "assistant_messages" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "booking_slots_booking_index" ON "booking_slots" USING btree ("booking_id");--> statement-breakpoint
 CREATE INDEX "booking_slots_provider_index" ON "booking_slots" USING btree ("provider_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "bookings_client_index" ON "bookings" USING btree ("owner_id","client_id");--> statement-breakpoint
@@ -383,8 +454,14 @@ CREATE INDEX "places_namesake_index" ON "places" USING btree ("name_key","lat","
 CREATE INDEX "places_words_index" ON "places" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "places_added_by_index" ON "places" USING btree ("added_by") WHERE added_by is not null;--> statement-breakpoint
 CREATE INDEX "places_added_at_index" ON "places" USING btree ("added_at","id") WHERE added_at is not null;--> statement-breakpoint
+CREATE INDEX "subscriptions_due_index" ON "subscriptions" USING btree ("period_end") WHERE renews;--> statement-breakpoint
+CREATE UNIQUE INDEX "support_tickets_client_index" ON "support_tickets" USING btree ("user_id","client_id");--> statement-breakpoint
+CREATE INDEX "support_tickets_state_index" ON "support_tickets" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "provider_profiles_verification_index" ON "provider_profiles" USING btree ("verification","verification_changed_at","user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_open_index" ON "reports" USING btree ("target_id","reporter_id") WHERE state = 'open';--> statement-breakpoint
 CREATE INDEX "reports_state_index" ON "reports" USING btree ("state","created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_reporter_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
-CREATE INDEX "reports_author_index" ON "reports" USING btree ("author_id");
+CREATE INDEX "reports_author_index" ON "reports" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "lost_reports_client_index" ON "lost_reports" USING btree ("poster_id","client_id");--> statement-breakpoint
+CREATE INDEX "lost_reports_board_index" ON "lost_reports" USING btree ("last_seen_lat","last_seen_lng") WHERE state = 'open';--> statement-breakpoint
+CREATE INDEX "lost_reports_due_index" ON "lost_reports" USING btree ("closes_at") WHERE state = 'open';

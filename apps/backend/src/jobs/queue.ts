@@ -12,7 +12,13 @@ import type { Sweep } from './sweeps'
 
 /** How soon a node finds work that was left by another, or is due a retry. */
 const POLL_MS = 2 * SECOND
-const RETRIES = { retryLimit: 16, retryDelay: 1, retryBackoff: true }
+const JOB_OPTIONS = {
+  retryLimit: 16,
+  retryDelay: 1,
+  retryBackoff: true,
+  // pg-boss fetches what is strictly past due, and the embedded clock only counts milliseconds.
+  startAfter: new Date(0),
+}
 const INSTALL_LOCK = 7_667_002
 
 /** Lets pg-boss run its `$1` statements on one of our handles, which may be a transaction. */
@@ -83,7 +89,7 @@ export function defineQueue<Data extends object>(
   return {
     /** Inside a transaction, the job is kept only if that commits. */
     async add(ctx: Context, data: Data): Promise<void> {
-      await bossOf(ctx).send(name, data, { ...RETRIES, db: handleFor(ctx.db) })
+      await bossOf(ctx).send(name, data, { ...JOB_OPTIONS, db: handleFor(ctx.db) })
       afterCommit(ctx, (ctx) => void drain(ctx))
     },
     async start(ctx: Context): Promise<void> {

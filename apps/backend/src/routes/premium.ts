@@ -1,7 +1,17 @@
 import { premiumRoutes } from '@romp/shared'
 import { getInsights } from '../services/premium/insights'
-import { cancelSubscription, getSubscription, restoreSubscription, subscribe } from '../services/premium/subscriptions'
-import { addTicket, listMyTickets, listSupportQueue, resolveTicket } from '../services/premium/support'
+import {
+  cancelSubscription,
+  getSubscription,
+  restoreSubscription,
+  subscribe,
+} from '../services/premium/subscriptions'
+import {
+  addTicket,
+  listMyTickets,
+  listSupportQueue,
+  resolveTicket,
+} from '../services/premium/support'
 import { implement } from './endpoint'
 
 export const premiumEndpoints = implement(premiumRoutes, {

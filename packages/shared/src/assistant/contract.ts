@@ -1,5 +1,14 @@
 import { z } from 'zod'
-import { clientId, id, latitude, listOf, longitude, pageQuery, requiredText, time } from '../contract/fields'
+import {
+  clientId,
+  id,
+  latitude,
+  listOf,
+  longitude,
+  pageQuery,
+  requiredText,
+  time,
+} from '../contract/fields'
 import type { RouteTable } from '../contract/route'
 import { place } from '../places'
 
@@ -44,7 +53,8 @@ export const assistantRoutes = {
   askAssistant: {
     method: 'POST',
     path: '/assistant/messages',
-    summary: 'Asks a question and gives the answer. An emergency is answered even past the daily limit.',
+    summary:
+      'Asks a question and gives the answer. An emergency is answered even past the daily limit.',
     access: 'user',
     body: questionInput,
     answer: assistantMessage,

@@ -14,21 +14,25 @@ export type EmergencyKind =
   | 'collapse'
   | 'other'
 
-const CANNOT = '(cant|cannot|can not|couldnt|unable to|not able to|can barely|can hardly|struggling to|struggles to)'
+const CANNOT =
+  '(cant|cannot|can not|couldnt|unable to|not able to|can barely|can hardly|struggling to|struggles to)'
 const BELLY = '(belly|stomach|tummy|abdomen|gut)'
 const SWOLLEN = '(swollen|swelling|swelled|puffy|puffed|puffing|ballooned|blown up|distended)'
 const GUMS = '(gums|gum|tongue|lips)'
 const BAD_COLOUR = '(blue|bluish|purple|white|pale|grey|gray|yellow)'
 const FACE = '(face|muzzle|snout|throat|tongue|lips|head)'
-const VOMITING = '(vomit|vomits|vomited|vomiting|puke|puked|puking|throwing up|threw up|thrown up|throw up|being sick|been sick|be sick)'
+const VOMITING =
+  '(vomit|vomits|vomited|vomiting|puke|puked|puking|throwing up|threw up|thrown up|throw up|being sick|been sick|be sick)'
 const STOOL = '(diarrhea|diarrhoea|poop|poo|pooping|stool|stools)'
 const PEE = '(pee|peeing|wee|urinate|urine)'
-const VEHICLE = '(car|truck|van|bus|bike|bicycle|scooter|motorbike|motorcycle|vehicle|train|taxi|lorry|suv)'
+const VEHICLE =
+  '(car|truck|van|bus|bike|bicycle|scooter|motorbike|motorcycle|vehicle|train|taxi|lorry|suv)'
 const NOTHING = '(nothing|no luck|only foam|only drops)'
 const LIMB = '(leg|legs|paw|jaw|back|hip|tail|neck|rib|ribs|spine)'
 
 /** Words that say the dog has had something, as opposed to asking whether it may. */
-export const TOOK = '(ate|eaten|swallowed|swallowing|drank|drunk|licked|lapped|chewed|ingested|consumed|inhaled|gobbled|wolfed|scoffed|scarfed|snaffled|devoured|gulped|munched|nibbled|stole|stolen|snatched|grabbed|raided|gave|given|fed|took|had|got|gotten|been at|been in|been eating|(is|was|hes|shes|caught him|caught her) (eating|chewing|licking|drinking)|swam|exposed|empty|missing|gone)'
+export const TOOK =
+  '(ate|eaten|swallowed|swallowing|drank|drunk|licked|lapped|chewed|ingested|consumed|inhaled|gobbled|wolfed|scoffed|scarfed|snaffled|devoured|gulped|munched|nibbled|stole|stolen|snatched|grabbed|raided|gave|given|fed|took|had|got|gotten|been at|been in|been eating|(is|was|hes|shes|caught him|caught her) (eating|chewing|licking|drinking)|swam|exposed|empty|missing|gone)'
 
 /** Dangerous in any amount that an owner would mention. */
 export const POISONS = [
@@ -61,8 +65,16 @@ export const CONDITIONS: Partial<Record<EmergencyKind, string[]>> = {
 
 /** Signs that count whenever they are mentioned, in order of which first aid to give. */
 export const SIGNS: Record<EmergencyKind, string[]> = {
-  poison: ['overdose|overdosed', '(double|wrong|extra) (dose|dosed)', 'too (many|much) ~ (pills|tablets|meds|medicine|medication|insulin)', `${TOOK} ~ (toxic|poisonous)`],
-  swallowed: ['swallowed (a|an|the|some|my|his|her|something|part|half)(?! (pill|tablet|food|dinner|treat|kibble|fly|meds))', '(string|thread) ~ (hanging|coming|sticking) (out|from)'],
+  poison: [
+    'overdose|overdosed',
+    '(double|wrong|extra) (dose|dosed)',
+    'too (many|much) ~ (pills|tablets|meds|medicine|medication|insulin)',
+    `${TOOK} ~ (toxic|poisonous)`,
+  ],
+  swallowed: [
+    'swallowed (a|an|the|some|my|his|her|something|part|half)(?! (pill|tablet|food|dinner|treat|kibble|fly|meds))',
+    '(string|thread) ~ (hanging|coming|sticking) (out|from)',
+  ],
   bloat: [
     `${BELLY} ~ (${SWOLLEN}|hard|tight|huge|drum|twisted)`,
     `(${SWOLLEN}|hard|tight) ${BELLY}`,
@@ -86,7 +98,10 @@ export const SIGNS: Record<EmergencyKind, string[]> = {
     '(shaking|twitching|jerking|trembling) ~ (uncontrollably|violently|drooling)',
     '(wont|cant) stop (twitching|jerking|trembling)|(stiff|rigid|side) ~ (paddling|jerking)',
   ],
-  heat: ['(left|locked|trapped|shut) ~ (hot|parked) car|(locked|trapped) ~ car', 'panting ~ (drooling|wobbly|weak|vomiting)|(wont|cant) stop panting'],
+  heat: [
+    '(left|locked|trapped|shut) ~ (hot|parked) car|(locked|trapped) ~ car',
+    'panting ~ (drooling|wobbly|weak|vomiting)|(wont|cant) stop panting',
+  ],
   bleeding: [
     `(bleeding|blood) ~ (heavily|badly|a lot|lots|everywhere|profusely|pouring|gushing|spurting|soaking|(wont|not|doesnt|isnt) (stop|stopping))`,
     '(stop|stopping|keeps|still|heavy|bad|severe) (the )?bleeding|bleeding (from|out)|(is|hes|shes) bleeding',

@@ -4,23 +4,35 @@ import { mendSpelling, plainWords } from './spelling'
 export const EMERGENCY_OPENING = 'Contact a vet now'
 
 const FIRST_AID: Record<EmergencyKind, string> = {
-  poison: 'This could be poisoning, so do not wait for signs. Do not make your dog vomit unless a vet tells you to. Take the packet or a sample, and note how much and when.',
-  swallowed: 'A swallowed object can block or tear the gut. Do not make your dog vomit, give no food, and never pull on string that is hanging out.',
-  bloat: 'This could be bloat, which can kill within hours. Give no food or water, and leave straight away.',
-  breathing: 'Keep your dog calm and cool, and take off the collar. Remove something from the mouth only if you can see it and reach it easily.',
-  seizure: 'Move hard things away, dim the lights and time it. Do not hold your dog down or put anything in their mouth.',
+  poison:
+    'This could be poisoning, so do not wait for signs. Do not make your dog vomit unless a vet tells you to. Take the packet or a sample, and note how much and when.',
+  swallowed:
+    'A swallowed object can block or tear the gut. Do not make your dog vomit, give no food, and never pull on string that is hanging out.',
+  bloat:
+    'This could be bloat, which can kill within hours. Give no food or water, and leave straight away.',
+  breathing:
+    'Keep your dog calm and cool, and take off the collar. Remove something from the mouth only if you can see it and reach it easily.',
+  seizure:
+    'Move hard things away, dim the lights and time it. Do not hold your dog down or put anything in their mouth.',
   heat: 'Start cooling first: move into shade, pour cool water over the body and keep air moving. Do not cover your dog with wet towels or force them to drink.',
-  bleeding: 'If there is a wound, press a clean cloth on it firmly and add more on top without lifting it. Leave anything that is stuck in place. Keep your dog still and warm.',
-  injury: 'Go even if your dog seems fine, since damage can be hidden. Keep them still and carry them, on a blanket if need be. Cool a burn with running water, and switch off the power before touching a shocked dog. A dog in pain may bite.',
-  collapse: 'Check that your dog is breathing, keep them still, and carry them to the car. If they are hot, cool them with water. Give nothing by mouth.',
-  other: 'This may not be safe to wait on. Keep your dog quiet, and give no food or medicine until you have spoken to a vet.',
+  bleeding:
+    'If there is a wound, press a clean cloth on it firmly and add more on top without lifting it. Leave anything that is stuck in place. Keep your dog still and warm.',
+  injury:
+    'Go even if your dog seems fine, since damage can be hidden. Keep them still and carry them, on a blanket if need be. Cool a burn with running water, and switch off the power before touching a shocked dog. A dog in pain may bite.',
+  collapse:
+    'Check that your dog is breathing, keep them still, and carry them to the car. If they are hot, cool them with water. Give nothing by mouth.',
+  other:
+    'This may not be safe to wait on. Keep your dog quiet, and give no food or medicine until you have spoken to a vet.',
 }
 
 const anyOf = (patterns: string[]) =>
   new RegExp(`\\b(?:${patterns.join('|').replaceAll(' ~ ', ' (?:\\w+ ){0,4}')})\\b`)
 
 const compile = (table: Partial<Record<EmergencyKind, string[]>>) =>
-  (Object.keys(table) as EmergencyKind[]).map((kind) => ({ kind, pattern: anyOf(table[kind] ?? []) }))
+  (Object.keys(table) as EmergencyKind[]).map((kind) => ({
+    kind,
+    pattern: anyOf(table[kind] ?? []),
+  }))
 
 const signs = compile(SIGNS)
 const conditions = compile(CONDITIONS)

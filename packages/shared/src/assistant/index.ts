@@ -1,3 +1,4 @@
 export * from './contract'
 export * from './emergency'
 export { plainWords } from './spelling'
+export type { EmergencyKind } from './emergency-signs'

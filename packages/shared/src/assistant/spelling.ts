@@ -25,7 +25,14 @@ const KEY_WORDS = `
 /** Real words that lie a slip away from a key word, and are left as they are. */
 const LOOK_ALIKES = new Set(
   `
-  LOOKALIKES`
+  attached attacker balding batter batters beach beater belated belted berth better birthing
+  bitter bleat blending blond bloom blot blotted boat bolted bother brat breach breath breather
+  breeding broke broker brood broth brute building butter butters buttery caking checking chowing
+  chucking claps cocking coffin collate cooking deterrent downed downing drawing droning drowsing
+  flaming forming framing fuming gaping gassing gossiping graces grades graphs grasping grates
+  graves grazes gripes meditation overdoes overdone overrated postcode prison raising reaching
+  reasons resins saying seeing selling shelling shining shire shooing shying sing sire sires
+  sizing smelling spelling suing sunning sure swaggering wheeling whizzing`
     .trim()
     .split(/\s+/),
 )

@@ -41,7 +41,8 @@ export const premiumRoutes = {
   subscribe: {
     method: 'POST',
     path: '/me/subscription',
-    summary: 'Subscribes through local billing, or undoes a cancellation. Repeating it is harmless.',
+    summary:
+      'Subscribes through local billing, or undoes a cancellation. Repeating it is harmless.',
     access: 'user',
     answer: subscriptionStatus,
   },

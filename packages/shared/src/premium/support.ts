@@ -52,7 +52,8 @@ export const supportRoutes = {
   listSupportQueue: {
     method: 'GET',
     path: '/admin/support',
-    summary: 'Requests in one state. Open ones come premium first, then oldest first; others newest first.',
+    summary:
+      'Requests in one state. Open ones come premium first, then oldest first; others newest first.',
     access: 'admin',
     query: z.object({ state: ticketState.default('open'), ...pageQuery(50) }),
     answer: listOf(queuedTicket).extend({ counts: z.record(ticketState, z.int()) }),

@@ -1,5 +1,18 @@
 import { z } from 'zod'
-import { byId, clientId, id, latitude, listOf, longitude, pageQuery, queryNumber, requiredText, sentTime, text, time } from '../contract/fields'
+import {
+  byId,
+  clientId,
+  id,
+  latitude,
+  listOf,
+  longitude,
+  pageQuery,
+  queryNumber,
+  requiredText,
+  sentTime,
+  text,
+  time,
+} from '../contract/fields'
 import type { RouteTable } from '../contract/route'
 import { uploadUrl } from '../media'
 import { person } from '../people'

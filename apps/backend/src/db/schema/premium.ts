@@ -14,7 +14,11 @@ export const subscriptions = pgTable(
     renews: boolean().notNull(),
     founderNo: integer(),
   },
-  (table) => [index('subscriptions_due_index').on(table.periodEnd).where(sql`renews`)],
+  (table) => [
+    index('subscriptions_due_index')
+      .on(table.periodEnd)
+      .where(sql`renews`),
+  ],
 )
 
 export type SubscriptionRow = typeof subscriptions.$inferSelect

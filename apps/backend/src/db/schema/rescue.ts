@@ -25,8 +25,12 @@ export const lostReports = pgTable(
   },
   (table) => [
     uniqueIndex('lost_reports_client_index').on(table.posterId, table.clientId),
-    index('lost_reports_board_index').on(table.lastSeenLat, table.lastSeenLng).where(sql`state = 'open'`),
-    index('lost_reports_due_index').on(table.closesAt).where(sql`state = 'open'`),
+    index('lost_reports_board_index')
+      .on(table.lastSeenLat, table.lastSeenLng)
+      .where(sql`state = 'open'`),
+    index('lost_reports_due_index')
+      .on(table.closesAt)
+      .where(sql`state = 'open'`),
   ],
 )
 

@@ -17,7 +17,8 @@ export async function takeFounderNumber(ctx: Context): Promise<number | null> {
   return counter?.issued ?? null
 }
 
-export const isCharter = (founderNo: number | null) => founderNo !== null && founderNo <= CHARTER_COUNT
+export const isCharter = (founderNo: number | null) =>
+  founderNo !== null && founderNo <= CHARTER_COUNT
 
 export async function founderNumbersLeft(ctx: Context) {
   const [counter] = await ctx.db.select().from(founderCounter)

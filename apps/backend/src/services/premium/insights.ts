@@ -42,8 +42,14 @@ export async function getInsights(ctx: Context, user: User, dogId: string): Prom
   )
   const totals = { visits: count(), minutes: sql<number>`round(sum(${visitMinutes(now)}))::int` }
   const bounds = sql.param(starts.map((start) => new Date(start.getTime())))
-  const week = sql<number>`width_bucket(${checkIns.arrivedAt}, ${bounds}::timestamptz[]) - 1`.as('week')
-  const weeks = await ctx.db.select({ week, ...totals }).from(checkIns).where(visited).groupBy(week)
+  const week = sql<number>`width_bucket(${checkIns.arrivedAt}, ${bounds}::timestamptz[]) - 1`.as(
+    'week',
+  )
+  const weeks = await ctx.db
+    .select({ week, ...totals })
+    .from(checkIns)
+    .where(visited)
+    .groupBy(week)
   const parks = await ctx.db
     .select({ id: places.id, name: places.name, ...totals })
     .from(checkIns)

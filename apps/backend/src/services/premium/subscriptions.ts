@@ -20,17 +20,28 @@ async function recordOf(ctx: Context, userId: string) {
 function changeRecord(
   ctx: Context,
   userId: string,
-  change: (ctx: Context, record?: SubscriptionRow) => Promise<SubscriptionRow | undefined> | SubscriptionRow | undefined,
+  change: (
+    ctx: Context,
+    record?: SubscriptionRow,
+  ) => Promise<SubscriptionRow | undefined> | SubscriptionRow | undefined,
 ) {
   return transact(ctx, async (ctx) => {
     await lockAccount(ctx, userId)
     const record = await change(ctx, await recordOf(ctx, userId))
     if (!record) return
     const { startedAt, periodEnd, founderNo } = record
-    await ctx.db.insert(subscriptions).values(record).onConflictDoUpdate({ target: subscriptions.userId, set: record })
+    await ctx.db
+      .insert(subscriptions)
+      .values(record)
+      .onConflictDoUpdate({ target: subscriptions.userId, set: record })
     await ctx.db
       .update(users)
-      .set({ premiumSince: startedAt, premiumUntil: periodEnd, founderNo, charter: isCharter(founderNo) })
+      .set({
+        premiumSince: startedAt,
+        premiumUntil: periodEnd,
+        founderNo,
+        charter: isCharter(founderNo),
+      })
       .where(eq(users.id, userId))
   })
 }

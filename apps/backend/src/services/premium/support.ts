@@ -73,19 +73,36 @@ export async function listSupportQueue(ctx: Context, query: PageRequest & { stat
     .orderBy(...(isLine ? [not(tickets.priority), tickets.createdAt, tickets.id] : newestFirst))
     .limit(query.limit + 1)
   const items = rows.map(({ ticket, sender }) => ({ ...ticket, sender }))
-  const page = pageOf(items, query, (row) => [...(isLine ? [row.priority] : []), row.createdAt, row.id])
+  const page = pageOf(items, query, (row) => [
+    ...(isLine ? [row.priority] : []),
+    row.createdAt,
+    row.id,
+  ])
   return { ...page, counts: await countByState(ctx) }
 }
 
 /** With no reply, the request is closed and nobody is told. */
-export function resolveTicket(ctx: Context, adminId: string, ticketId: string, reply: string | null) {
+export function resolveTicket(
+  ctx: Context,
+  adminId: string,
+  ticketId: string,
+  reply: string | null,
+) {
   return transact(ctx, async (ctx) => {
     const named = eq(tickets.id, ticketId)
     const before = found(await ctx.db.select().from(tickets).where(named).for('update'), 'request')
-    if (before.state !== 'open') throw new Refusal('conflict', 'This request has already been dealt with')
+    if (before.state !== 'open')
+      throw new Refusal('conflict', 'This request has already been dealt with')
     const state = reply === null ? 'closed' : 'answered'
-    const rows = await ctx.db.update(tickets).set({ state, reply, resolvedAt: ctx.clock.now() }).where(named).returning()
-    await logAdminAction(ctx, adminId, reply === null ? 'support.close' : 'support.reply', { type: 'ticket', id: ticketId })
+    const rows = await ctx.db
+      .update(tickets)
+      .set({ state, reply, resolvedAt: ctx.clock.now() })
+      .where(named)
+      .returning()
+    await logAdminAction(ctx, adminId, reply === null ? 'support.close' : 'support.reply', {
+      type: 'ticket',
+      id: ticketId,
+    })
     if (reply !== null) {
       const notice = { title: 'Support replied', body: before.subject, target: { ticketId } }
       await notify(ctx, [before.userId], { kind: 'support', ...notice })

@@ -12,6 +12,15 @@ export interface Page extends Topic {
   id: string
 }
 
-export const GUIDE: Page[] = [feeding, prevention, symptoms, grooming, training, behaviour, dailyLife, choosing]
+export const GUIDE: Page[] = [
+  feeding,
+  prevention,
+  symptoms,
+  grooming,
+  training,
+  behaviour,
+  dailyLife,
+  choosing,
+]
   .flatMap((chapter) => Object.entries(chapter))
   .map(([id, topic]) => ({ id, ...topic }))
