@@ -38,7 +38,13 @@ const environment = z.object({
     .optional()
     .describe('a language model server of your own, for the assistant'),
   ASSISTANT_MODEL: z.string().optional().describe('the model to ask that server for'),
-  ASSISTANT_TIMEOUT_MS: z.coerce.number().int().min(1).max(120_000).default(45_000).describe('how long to wait for that model'),
+  ASSISTANT_TIMEOUT_MS: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .max(120_000)
+    .default(45_000)
+    .describe('how long to wait for that model'),
   RATE_LIMIT_FACTOR: z.coerce.number().min(1).default(1).describe('multiplies every rate limit'),
   TRUST_PROXY: z
     .string()

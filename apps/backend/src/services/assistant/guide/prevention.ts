@@ -55,8 +55,8 @@ export const prevention: Chapter = {
       'The first heat usually comes between 6 and 15 months, later in giant breeds, then about twice a year. It lasts two to four weeks, with a swollen vulva and some spotting. Keep her on a leash, away from males and out of dog parks throughout. If she is thirsty, off her food or has a discharge in the two months after, see a vet that day: a womb infection is dangerous.',
   },
   pregnancy: {
-    title: 'Pregnancy and breeding',
-    words: 'pregnant, mated, mating, breeding, litter, whelping, gestation, stud',
+    title: 'Pregnancy and litters',
+    words: 'pregnant, mated, mating, breed her, breed him, breed from, litter, whelping, gestation, stud',
     answer:
       'Pregnancy lasts about 63 days, and a scan can confirm it from about day 25. Call your vet promptly after an unplanned mating, as there are options. Before breeding on purpose, have both dogs tested for their breed’s inherited problems. In labour, 30 minutes of hard pushing with no puppy, or over two hours between puppies, needs a vet at once.',
     notes: { flatFaced: 'Flat-faced dogs like {name} often need a caesarean.' },
