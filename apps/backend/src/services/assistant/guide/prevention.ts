@@ -56,7 +56,8 @@ export const prevention: Chapter = {
   },
   pregnancy: {
     title: 'Pregnancy and litters',
-    words: 'pregnant, mated, mating, breed her, breed him, breed from, litter, whelping, gestation, stud',
+    words:
+      'pregnant, mated, mating, breed from, litter, whelping, gestation, stud',
     answer:
       'Pregnancy lasts about 63 days, and a scan can confirm it from about day 25. Call your vet promptly after an unplanned mating, as there are options. Before breeding on purpose, have both dogs tested for their breed’s inherited problems. In labour, 30 minutes of hard pushing with no puppy, or over two hours between puppies, needs a vet at once.',
     notes: { flatFaced: 'Flat-faced dogs like {name} often need a caesarean.' },
