@@ -1,5 +1,8 @@
 import { defineConfig } from 'vitest/config'
 
+/** These start their own processes and databases, so running them on each engine adds nothing. */
+const OPERATIONS = 'apps/backend/test/operations/*.test.ts'
+
 export default defineConfig({
   test: {
     // Only a hang should reach these: no test depends on the machine's speed.
@@ -14,8 +17,10 @@ export default defineConfig({
           name: 'backend',
           include: ['apps/backend/{src,test}/**/*.test.ts'],
           globalSetup: 'apps/backend/test/support/global-setup.ts',
+          exclude: [OPERATIONS],
         },
       },
+      { extends: true, test: { name: 'operations', include: [OPERATIONS] } },
     ],
   },
 })

@@ -67,7 +67,11 @@ try {
   })
 
   fs.writeFileSync(path.join(folder, 'parks.csv'), 'id,name,lat,lng\n1,Elm Run,40.72,-73.98\n')
-  const imported = execFileSync(romp, 'places import parks.csv --kind park --json'.split(' '), options)
+  const imported = execFileSync(
+    romp,
+    'places import parks.csv --kind park --json'.split(' '),
+    options,
+  )
   assert.equal(JSON.parse(imported).added, 1)
 
   await whileRunning('serve', async (get) => {

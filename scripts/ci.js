@@ -32,7 +32,7 @@ const failed = []
 async function runChecks(checks, lanes) {
   const waiting = Object.entries(checks).filter(([name]) => !asked.length || asked.includes(name))
   const lane = async () => {
-    for (let next; (next = waiting.shift()); ) {
+    for (let next; (next = waiting.shift());) {
       const [name, check] = next
       await step(name, check).catch(() => failed.push(name))
     }
@@ -42,7 +42,8 @@ async function runChecks(checks, lanes) {
 
 await main(async () => {
   const known = Object.keys({ ...SIDE_BY_SIDE, ...ONE_AT_A_TIME })
-  if (!asked.every((name) => known.includes(name))) throw new Error(`Choose from: ${known.join(', ')}`)
+  if (!asked.every((name) => known.includes(name)))
+    throw new Error(`Choose from: ${known.join(', ')}`)
 
   await step('CI', async () => {
     await install()

@@ -12,25 +12,31 @@ export interface Sweep {
   run(ctx: Context, now: Date): Promise<unknown>
 }
 
+async function repeat(ctx: Context, sweep: Sweep, signal: AbortSignal): Promise<void> {
+  let isFailing = false
+  while (!signal.aborted) {
+    try {
+      await sweep.run(ctx, ctx.clock.now())
+      if (isFailing) ctx.log.info({ sweep: sweep.name }, 'A sweep works again')
+      isFailing = false
+    } catch (err) {
+      metricsOf(ctx).sweepFailures.inc({ sweep: sweep.name })
+      // Once, or an outage would log the same thing twice a second.
+      if (!isFailing) ctx.log.error({ err, sweep: sweep.name }, 'A sweep is failing')
+      isFailing = true
+    }
+    await sleep(sweep.everyMs, undefined, { signal }).catch(() => undefined)
+  }
+}
+
 /** Returns a function that stops the sweeps and waits for those under way. */
 export function startSweeps(ctx: Context, sweeps: Sweep[]): () => Promise<void> {
-  let stopped = false
   const loops = sweeps.map((sweep) => {
-    const pause = new AbortController()
-    const loop = async () => {
-      while (!stopped) {
-        await sweep.run(ctx, ctx.clock.now()).catch((err: unknown) => {
-          metricsOf(ctx).sweepFailures.inc({ sweep: sweep.name })
-          ctx.log.error({ err, sweep: sweep.name }, 'A sweep failed')
-        })
-        await sleep(sweep.everyMs, undefined, { signal: pause.signal }).catch(() => undefined)
-      }
-    }
-    return { pause, done: loop() }
+    const stopper = new AbortController()
+    return { stopper, done: repeat(ctx, sweep, stopper.signal) }
   })
   return async () => {
-    stopped = true
-    for (const { pause } of loops) pause.abort()
+    for (const { stopper } of loops) stopper.abort()
     await Promise.all(loops.map(({ done }) => done))
   }
 }

@@ -46,6 +46,28 @@ export interface TestServerOptions {
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>
 export type TestUser = Awaited<ReturnType<TestServer['signUp']>>
 
+/** Makes accounts that have finished onboarding. */
+export const signUpAt =
+  (url: string) =>
+  async (displayName = 'Sam', profile: Input<'updateMe'>['body'] = {}) => {
+    const email = `${randomUUID()}@example.com`
+    const { token, user } = await httpClient(url)('signUp', { body: { email, password: PASSWORD } })
+    const call = httpClient(url, token)
+    await call('updateMe', {
+      body: { displayName, homeLat: HOME.lat, homeLng: HOME.lng, ...profile },
+    })
+    return {
+      id: user.id,
+      displayName,
+      email,
+      token,
+      call,
+      connect: () => TestSocket.open(url, token),
+      addDog: (name = 'Biscuit', more: Partial<Input<'addDog'>['body']> = {}) =>
+        call('addDog', { body: { name, breed: 'Beagle', ...more } }),
+    }
+  }
+
 /** The real server on a fresh database and a free port. */
 export async function startTestServer(options: TestServerOptions = {}) {
   const { running = false, prepare } = options
@@ -75,26 +97,6 @@ export async function startTestServer(options: TestServerOptions = {}) {
     }
   }
 
-  /** An account that has finished onboarding. */
-  async function signUp(displayName = 'Sam', profile: Input<'updateMe'>['body'] = {}) {
-    const email = `${randomUUID()}@example.com`
-    const { token, user } = await httpClient(url)('signUp', { body: { email, password: PASSWORD } })
-    const call = httpClient(url, token)
-    await call('updateMe', {
-      body: { displayName, homeLat: HOME.lat, homeLng: HOME.lng, ...profile },
-    })
-    return {
-      id: user.id,
-      displayName,
-      email,
-      token,
-      call,
-      connect: () => TestSocket.open(url, token),
-      addDog: (name = 'Biscuit', more: Partial<Input<'addDog'>['body']> = {}) =>
-        call('addDog', { body: { name, breed: 'Beagle', ...more } }),
-    }
-  }
-
   return {
     url,
     clock,
@@ -107,7 +109,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
     },
     /** Calls without signing in. */
     call: httpClient(url),
-    signUp,
+    signUp: signUpAt(url),
     addPlace: (place?: Parameters<typeof addPlace>[1]) =>
       addPlace(server.ctx, { ...HOME, ...place }),
     sweep,

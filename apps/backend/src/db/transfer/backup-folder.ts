@@ -62,6 +62,7 @@ export async function backUp(pool: Pool, dataDir: string, folder: string): Promi
 
 export function restore(pool: Pool, dataDir: string, folder: string): Promise<number> {
   const file = path.join(folder, TABLES_FILE)
-  if (!existsSync(file)) throw new OperatorError(`${folder} is not a backup: it has no ${TABLES_FILE}`)
+  if (!existsSync(file))
+    throw new OperatorError(`${folder} is not a backup: it has no ${TABLES_FILE}`)
   return writeSnapshot(pool, readParts(file), () => copyMedia(folder, dataDir))
 }

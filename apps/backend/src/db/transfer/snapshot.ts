@@ -61,7 +61,8 @@ async function load(client: ClientBase, parts: AsyncIterable<SnapshotPart>): Pro
         `This backup has the tables of release ${each.release}. Restore it with that release, then upgrade.`,
       )
     }
-    if (each.part === 'sequence') await client.query('select setval($1, $2)', [each.name, each.value])
+    if (each.part === 'sequence')
+      await client.query('select setval($1, $2)', [each.name, each.value])
     if (each.part !== 'rows') continue
     const columns = columnsOf.get(each.table)
     if (!columns) throw new OperatorError(`The backup names an unknown table, ${each.table}`)
