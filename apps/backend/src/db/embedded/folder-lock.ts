@@ -7,6 +7,9 @@ const RENEW_MS = 1_000
 const STALE_MS = 8_000
 const POLL_MS = 200
 
+// Node turns a write past `ulimit -f` into an error. The lock library's exit hook would make it fatal.
+process.on('SIGXFSZ', () => {})
+
 /**
  * Two processes on one folder would silently lose writes. A lock that is being renewed has a live
  * owner; one that is not was left by a killed process, and is waited out.
