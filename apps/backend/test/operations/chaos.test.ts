@@ -90,16 +90,18 @@ it.runIf(hasPostgres)(
       )
       for (const viewer of viewers) {
         const { placeId, threadId } = viewer.interests
-        await expect.poll(() => viewer.picture).toEqual({
-          counts,
-          checkInIds: await column(`select id ${active} and place_id = $1`, placeId),
-          messageIds: await column('select id from messages where thread_id = $1', threadId),
-        })
+        await expect
+          .poll(() => viewer.picture)
+          .toEqual({
+            counts,
+            checkInIds: await column(`select id ${active} and place_id = $1`, placeId),
+            messageIds: await column('select id from messages where thread_id = $1', threadId),
+          })
       }
     }
 
     // Clients are compared after each fault, since the next one's snapshots would hide a miss.
-    for (const fault of random.shuffle(plan)) {
+    for (const fault of random.shuffled(plan)) {
       for (const each of writers) each.start()
       await sleep(random.pick([200, 400, 600]))
       await fault()

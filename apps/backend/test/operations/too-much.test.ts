@@ -17,7 +17,9 @@ const MEGABYTE = 1024 * 1024
 const WEBSOCKET_TOO_BIG = 1009
 
 const DATA_DIR = await temporaryFolder()
-const server = await launchRomp(['serve'], { DATA_DIR, TRUST_PROXY: 'loopback' }, ['--max-old-space-size=192'])
+const server = await launchRomp(['serve'], { DATA_DIR, TRUST_PROXY: 'loopback' }, [
+  '--max-old-space-size=192',
+])
 afterAll(async () => {
   const ended = await server.stop()
   await rm(DATA_DIR, { recursive: true })
@@ -83,7 +85,9 @@ describe('a server with a 192 MB heap', () => {
     const headers = { 'x-forwarded-for': '203.0.113.7' }
     const flood = connect(Number(new URL(server.url).port), '127.0.0.1').resume()
     const request = 'GET /health/live HTTP/1.1\r\nHost: romp\r\nX-Forwarded-For: 203.0.113.7\r\n'
-    flood.write(`${request}\r\n`.repeat(REQUESTS_PER_MINUTE) + `${request}Connection: close\r\n\r\n`)
+    flood.write(
+      `${request}\r\n`.repeat(REQUESTS_PER_MINUTE) + `${request}Connection: close\r\n\r\n`,
+    )
     await once(flood, 'close')
 
     for (const [name, route] of everyRoute) {

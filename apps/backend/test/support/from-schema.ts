@@ -11,7 +11,19 @@ export const fuzzing = (runs: number) => ({
 })
 
 const HOSTILE_TEXT = [
-  ...['', ' ', '\0', 'a\0b', '%', '_\\', "'; --", 'a:* & !(', '../../x', '__proto__', '🐕'.repeat(40)],
+  ...[
+    '',
+    ' ',
+    '\0',
+    'a\0b',
+    '%',
+    '_\\',
+    "'; --",
+    'a:* & !(',
+    '../../x',
+    '__proto__',
+    '🐕'.repeat(40),
+  ],
   ...['-1', '1e999', '9'.repeat(30), 'x'.repeat(3_000), 'a:b', '/media/x.jpg', '2027-02-30'],
   ...['[]', '["x","y"]', '[1e99,"\\u0000"]', '{}'].map((json) => btoa(json).replaceAll('=', '')),
 ]
@@ -21,7 +33,14 @@ const TIMES = [
   ...['2027-03-01T14:55:00Z', '2027-03-05T15:00:00Z', '2027-03-05T16:00:00Z'],
 ]
 
-const hostile = fc.constantFrom<unknown>(...HOSTILE_TEXT, ...HOSTILE_NUMBERS, null, [], {}, '\ud800')
+const hostile = fc.constantFrom<unknown>(
+  ...HOSTILE_TEXT,
+  ...HOSTILE_NUMBERS,
+  null,
+  [],
+  {},
+  '\ud800',
+)
 
 /** Values of the test's own records, so that a call gets past "not found", for a field of this name. */
 export type KnownValues = (field: string) => string[]
@@ -41,7 +60,10 @@ function fitting(schema: JsonSchema, field: string, known: KnownValues): fc.Arbi
       return fc.record(model, { requiredKeys: schema.required ?? [], noNullPrototype: true })
     }
     case 'array':
-      return fc.array(inner(schema.items), { minLength: Math.min(schema.minItems ?? 0, 3), maxLength: 3 })
+      return fc.array(inner(schema.items), {
+        minLength: Math.min(schema.minItems ?? 0, 3),
+        maxLength: 3,
+      })
     case 'boolean':
       return fc.boolean()
     case 'integer':

@@ -28,5 +28,7 @@ export async function serveForTest(variables: Record<string, string>, nodeFlags?
 /** Parks with different numbers are too far apart to be taken for one. */
 export function addParkAs(user: TestUser, number = 0) {
   const point = { ...HOME, lat: HOME.lat + number / 100 }
-  return user.call('addPark', { body: { clientId: crypto.randomUUID(), name: 'Elm Run', ...point } })
+  return user.call('addPark', {
+    body: { clientId: crypto.randomUUID(), name: 'Elm Run', ...point },
+  })
 }
