@@ -9,7 +9,7 @@ const noFile = () => invalid('file', 'Send one file, as multipart form data in t
 
 function refusalFor(error: unknown): unknown {
   // A full or failing disk is our fault, and not the sender's.
-  if (error instanceof Error && 'path' in error) return error
+  if (error instanceof Error && 'syscall' in error) return error
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
     const limits = `${megabytes(MAX_PHOTO_BYTES)} for a photo and ${megabytes(MAX_VIDEO_BYTES)} for a video`
     return new Refusal('too_large', `This file is too large. The limit is ${limits}.`)
