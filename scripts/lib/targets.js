@@ -60,7 +60,9 @@ const data = {
   inputs: [...COMMON_INPUTS, 'apps/backend/data-builders'],
   output: 'dist/data',
   make() {
-    const names = filesIn('apps/backend/data-builders').map((file) => path.basename(file, '.ts'))
+    const names = filesIn('apps/backend/data-builders')
+      .filter((file) => !file.endsWith('.d.ts'))
+      .map((file) => path.basename(file, '.ts'))
     return run(`tsx scripts/build-data.ts ${names.join(' ')}`)
   },
 }
