@@ -8,8 +8,15 @@ const afterOwnInstall =
   process.env.npm_lifecycle_event === 'prepare' &&
   process.env.npm_config_user_agent?.startsWith('pnpm')
 
+// npm would report success, and leave a link to a temporary clone that it then deletes.
+const linksToGitClone =
+  process.env._PACOTE_NO_PREPARE_ &&
+  process.env.npm_config_global === 'true' &&
+  process.env.npm_config_install_links !== 'true'
+
 if (!afterOwnInstall) {
   await main(async () => {
+    if (linksToGitClone) throw new Error('A global install from git needs the flag --install-links')
     await install()
     await build(process.argv.slice(2))
   })
