@@ -2,5 +2,4 @@ declare module 'd3-geo-projection' {
   import type { GeoProjection } from 'd3-geo'
 
   export function geoProject<Shape>(shape: Shape, projection: GeoProjection): Shape
-  export function geoQuantize<Shape>(shape: Shape, decimals: number): Shape
 }

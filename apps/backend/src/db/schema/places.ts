@@ -82,7 +82,7 @@ export const placeWords = pgTable(
   (table) => [index('place_words_prefix_index').on(table.word.op('text_pattern_ops'))],
 )
 
-/** A digest of each city folder's place files as they were imported, so that a restart skips them. */
+/** A digest of the place files of the city folder last imported, so that a restart skips them. */
 export const loadedCities = pgTable('loaded_cities', {
   digest: text().primaryKey(),
   lat: doublePrecision().notNull(),

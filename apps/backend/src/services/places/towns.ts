@@ -24,7 +24,7 @@ const TOWN_REACH_KM = 50
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' })
 
-class Towns {
+export class Towns {
   private readonly positions: KDBush
   private readonly regions
 

@@ -21,12 +21,13 @@ interface CityMap {
 
 const WORLD_CREDIT = 'Natural Earth'
 
-export async function packLayer(role: LayerRole, geoJson: unknown): Promise<Layer> {
-  const json = JSON.stringify(geoJson)
+export async function packLayer(role: LayerRole, json: string): Promise<Layer> {
   return { role, file: `${role}-${digestOf(json)}.json`, gzipped: await promisify(gzip)(json) }
 }
 
-const worldLayer = once(async () => packLayer('world', await readShippedData('world')))
+const worldLayer = once(async () =>
+  packLayer('world', JSON.stringify(await readShippedData('world'))),
+)
 
 const shown = perServer((): { city: CityMap } => ({ city: { layers: [], credit: '', area: null } }))
 
