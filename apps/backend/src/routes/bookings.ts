@@ -14,13 +14,18 @@ import { listReviews, reviewBooking } from '../services/bookings/reviews'
 import { removeSession, scheduleSession } from '../services/bookings/sessions'
 import { findApplication, getProvider, saveProvider } from '../services/providers/profiles'
 import { searchProviders } from '../services/providers/search'
-import { listApplications, rejectProvider, verifyProvider } from '../services/providers/verification'
+import {
+  listApplications,
+  rejectProvider,
+  verifyProvider,
+} from '../services/providers/verification'
 import { implement } from './endpoint'
 
 export const providerEndpoints = implement(providerRoutes, {
   searchProviders: (ctx, { user, query }) => searchProviders(ctx, user, query),
   getProvider: (ctx, { user, params }) => getProvider(ctx, user.id, params.userId),
-  listProviderReviews: (ctx, { user, params, query }) => listReviews(ctx, user.id, params.userId, query),
+  listProviderReviews: (ctx, { user, params, query }) =>
+    listReviews(ctx, user.id, params.userId, query),
   quoteBooking: (ctx, { user, params, query }) => quoteBooking(ctx, user.id, params.userId, query),
   getMyProvider: async (ctx, { user }) => ({ profile: await findApplication(ctx, user.id) }),
   saveMyProvider: (ctx, { user, body }) => saveProvider(ctx, user.id, body),
@@ -36,8 +41,10 @@ export const bookingEndpoints = implement(bookingLifeRoutes, {
   acceptBooking: (ctx, { user, params }) => acceptBooking(ctx, user.id, params.id),
   declineBooking: (ctx, { user, params }) => declineBooking(ctx, user.id, params.id),
   payBooking: (ctx, { user, params }) => payBooking(ctx, user.id, params.id),
-  cancelBooking: (ctx, { user, params, body }) => cancelBooking(ctx, user.id, params.id, body.shownRefundCents),
-  disputeBooking: (ctx, { user, params, body }) => disputeBooking(ctx, user.id, params.id, body.reason),
+  cancelBooking: (ctx, { user, params, body }) =>
+    cancelBooking(ctx, user.id, params.id, body.shownRefundCents),
+  disputeBooking: (ctx, { user, params, body }) =>
+    disputeBooking(ctx, user.id, params.id, body.reason),
   reviewBooking: (ctx, { user, params, body }) => reviewBooking(ctx, user.id, params.id, body),
   scheduleSession: (ctx, { user, params, body }) => scheduleSession(ctx, user.id, params.id, body),
   removeSession: (ctx, { user, params }) => removeSession(ctx, user.id, params.id, params.slotId),
@@ -46,7 +53,8 @@ export const bookingEndpoints = implement(bookingLifeRoutes, {
 export const bookingAdminEndpoints = implement(bookingAdminRoutes, {
   listProviderApplications: (ctx, { query }) => listApplications(ctx, query),
   verifyProvider: (ctx, { user, params }) => verifyProvider(ctx, user.id, params.userId),
-  rejectProvider: (ctx, { user, params, body }) => rejectProvider(ctx, user.id, params.userId, body.reason),
+  rejectProvider: (ctx, { user, params, body }) =>
+    rejectProvider(ctx, user.id, params.userId, body.reason),
   listDisputes: (ctx, { query }) => listDisputes(ctx, query),
   resolveDispute: (ctx, { user, params, body }) => resolveDispute(ctx, user.id, params.id, body),
 })

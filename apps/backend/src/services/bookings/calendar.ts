@@ -18,7 +18,9 @@ export async function addSlot(ctx: Context, booking: BookingRow, { start, end }:
 /** Puts a booking's slots on its provider's calendar, or refuses with `message` if one is taken. */
 export async function reserveSlots(ctx: Context, booking: BookingRow, message: string) {
   // The constraint alone would be right, but two writers who wait on each other's row deadlock.
-  await ctx.db.execute(sql`select pg_advisory_xact_lock(hashtextextended(${booking.providerId}, 0))`)
+  await ctx.db.execute(
+    sql`select pg_advisory_xact_lock(hashtextextended(${booking.providerId}, 0))`,
+  )
   try {
     await ctx.db
       .update(bookingSlots)

@@ -17,7 +17,10 @@ type Resolution = z.output<typeof resolutionInput>
 export const disputeBooking = (ctx: Context, userId: string, id: string, reason: string) =>
   actAs(ctx, { userId, only: 'owner' }, id, async (ctx, booking, role) => {
     if (booking.state === 'disputed') return
-    await move(ctx, booking, 'dispute', role, { disputedAt: ctx.clock.now(), disputeReason: reason })
+    await move(ctx, booking, 'dispute', role, {
+      disputedAt: ctx.clock.now(),
+      disputeReason: reason,
+    })
   })
 
 const WITH_STATUS = {

@@ -24,7 +24,8 @@ const outcome = (title: string, booking: BookingRow): Wording => {
   return {
     title,
     owner: refundCents > 0 ? `You get ${formatCents(refundCents)} back.` : 'There is no refund.',
-    provider: providerCents > 0 ? `You earn ${formatCents(providerCents)}.` : 'It is refunded in full.',
+    provider:
+      providerCents > 0 ? `You earn ${formatCents(providerCents)}.` : 'It is refunded in full.',
   }
 }
 

@@ -47,7 +47,8 @@ async function recordSuccess(ctx: Context, booking: BookingRecord, call: Payment
       const charged = { ...done, funds: 'charged', chargedCents: call.cents } as const
       if (booking.state === 'accepted') await move(ctx, booking, 'capture', 'system', charged)
       // It ended while the answer was on its way, so all of the money goes back.
-      else await saveBooking(ctx, booking, { ...charged, ...settlement(call.cents, call.cents, now) })
+      else
+        await saveBooking(ctx, booking, { ...charged, ...settlement(call.cents, call.cents, now) })
       return
     }
     case 'release':

@@ -16,8 +16,10 @@ export interface PaymentOrder {
 
 export type Movement = 'authorize' | 'capture' | 'release' | 'refund' | 'payout'
 
-export interface PaymentService
-  extends Record<Movement, (order: PaymentOrder) => Promise<PaymentAnswer>> {
+export interface PaymentService extends Record<
+  Movement,
+  (order: PaymentOrder) => Promise<PaymentAnswer>
+> {
   openPayoutAccount(request: { key: string; userId: string }): Promise<PaymentAnswer>
   /** After this long a call's outcome counts as unknown, and it is asked again with the same key. */
   timeoutMs: number

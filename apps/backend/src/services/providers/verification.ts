@@ -18,7 +18,11 @@ export async function listApplications(
 ) {
   const rows = await selectProviders(ctx)
     .where(
-      and(eq(verification, status), isListed(userId), olderThan(page, verificationChangedAt, userId)),
+      and(
+        eq(verification, status),
+        isListed(userId),
+        olderThan(page, verificationChangedAt, userId),
+      ),
     )
     .orderBy(desc(verificationChangedAt), desc(userId))
     .limit(page.limit + 1)
