@@ -1,8 +1,17 @@
 import { setTimeout as sleep } from 'node:timers/promises'
-import type { ServerEvent } from '@romp/shared'
+import { WebSocket } from 'ws'
+import {
+  hasGap,
+  NO_ROSTER,
+  receiveRosterEvent,
+  type RosterEvent,
+  type ServerEvent,
+} from '@romp/shared'
 import { httpClient } from '../client'
 import { WORLD } from '../parks'
 import { TestSocket } from '../socket'
+
+const GAP_PATIENCE_MS = 500
 
 interface Interests {
   token: string
@@ -18,9 +27,8 @@ export class Viewer {
   connects = 0
   private readonly heat = new Map<string, { count: number; version: number }>()
   private readonly messageIds = new Set<string>()
-  private roster: { version: number; ids: Set<string> } | undefined
-  /** Events for the watched park that came while its snapshot was on the way. */
-  private early: ServerEvent[] = []
+  private park = NO_ROSTER
+  private gapCheck: NodeJS.Timeout | undefined
   private socket: TestSocket | undefined
   private isStopped = false
   private readonly running: Promise<void>
@@ -36,7 +44,7 @@ export class Viewer {
     const busy = [...this.heat].filter(([, { count }]) => count > 0)
     return {
       counts: Object.fromEntries(busy.map(([placeId, { count }]) => [placeId, count])),
-      checkInIds: [...(this.roster?.ids ?? [])].sort(),
+      checkInIds: (this.park.roster?.items ?? []).map(({ checkInId }) => checkInId).sort(),
       messageIds: [...this.messageIds].sort(),
     }
   }
@@ -71,7 +79,7 @@ export class Viewer {
       const known = this.heat.get(event.placeId)
       if (!known || known.version < event.version) this.heat.set(event.placeId, event)
     }
-    this.followPark(event)
+    if ('placeId' in event && event.placeId === this.interests.placeId) this.followPark(event)
   }
 
   private takeSnapshots(url: string): void {
@@ -83,9 +91,8 @@ export class Viewer {
   }
 
   private watch(): void {
-    this.roster = undefined
-    this.early = []
-    this.socket?.send({ type: 'watch', placeId: this.interests.placeId })
+    if (this.socket?.ws.readyState !== WebSocket.OPEN) return
+    this.socket.send({ type: 'watch', placeId: this.interests.placeId })
   }
 
   private async readThread(url: string): Promise<void> {
@@ -99,18 +106,12 @@ export class Viewer {
     } while (cursor)
   }
 
-  private followPark(event: ServerEvent): void {
-    if (!('version' in event) || event.placeId !== this.interests.placeId) return
-    if (event.type === 'roster') {
-      this.roster = { version: event.version, ids: new Set(event.items.map((i) => i.checkInId)) }
-      for (const each of this.early.splice(0)) this.followPark(each)
-      return
-    }
-    if (!this.roster) return void this.early.push(event)
-    if (event.version <= this.roster.version) return
-    if (event.version > this.roster.version + 1) return this.watch()
-    if (event.type === 'checkin.started') this.roster.ids.add(event.checkInId)
-    if (event.type === 'checkin.ended') this.roster.ids.delete(event.checkInId)
-    if (event.type === 'heat') this.roster.version = event.version
+  private followPark(event: RosterEvent): void {
+    this.park = receiveRosterEvent(this.park, event)
+    if (!hasGap(this.park)) return
+    this.gapCheck ??= setTimeout(() => {
+      this.gapCheck = undefined
+      if (hasGap(this.park)) this.watch()
+    }, GAP_PATIENCE_MS)
   }
 }
