@@ -5,6 +5,7 @@ import { adminCommand } from './admin'
 import { dbCommand } from './db'
 import { demoCommand } from './demo'
 import { explain } from './explain'
+import { placesCommand } from './places'
 import { serveCommand } from './serve'
 
 const program = new Command('romp')
@@ -12,6 +13,7 @@ const program = new Command('romp')
   .version(manifest.version)
   .addCommand(demoCommand())
   .addCommand(serveCommand())
+  .addCommand(placesCommand())
   .addCommand(adminCommand())
   .addCommand(dbCommand())
   .addHelpText('after', `\nSettings, from the environment:\n${describeSettings()}`)
