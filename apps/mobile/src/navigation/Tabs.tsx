@@ -1,8 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { HeaderTitle } from '@/components/shell/HeaderTitle'
 import { HomeHeader } from '@/components/shell/HomeHeader'
 import { TabBar } from '@/components/shell/TabBar'
 import { space } from '@/theme'
-import { headerTitleStyle } from './navigation-theme'
 import { profileTab } from './screens/account'
 import { servicesTab } from './screens/bookings'
 import { inboxTab } from './screens/chat'
@@ -19,7 +19,7 @@ export function Tabs() {
     <Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={({ route }) => ({
-        headerTitleStyle,
+        headerTitle: ({ children }) => <HeaderTitle title={children} />,
         headerTitleAlign: 'left',
         headerRightContainerStyle: { paddingRight: space.xs },
         ...(route.name === 'Home' && { headerRight: () => <HomeHeader /> }),

@@ -1,6 +1,7 @@
 import { SECOND, type Answer } from '@romp/shared'
 import { focusManager } from '@tanstack/react-query'
 import { setMe } from '@/hooks/api/account'
+import { forgetLink } from '@/navigation/link-source'
 import { outbox } from '@/store/outbox'
 import { tokenRefusals, useSession, type Session } from '@/store/session'
 import { openAccountStorage, wipeAccounts } from './account-storage'
@@ -73,6 +74,7 @@ async function readSavedSession(): Promise<Session | undefined> {
 export async function endSession({ expired = false } = {}) {
   const { session } = useSession.getState()
   for (const stop of stops.splice(0)) stop()
+  if (!expired) forgetLink()
   useSession.setState({ session: null, expired })
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'getServerInfo' })
   queryClient.getMutationCache().clear()
@@ -102,5 +104,18 @@ export async function beginSession({ token, user }: Answer<'signIn'>, { isDemo =
 export async function signOut() {
   socket.stop()
   await request('signOut', {}, { timeoutMs: SIGN_OUT_WAIT_MS }).catch(() => undefined)
+  await endSession()
+}
+
+export async function deleteAccount() {
+  const { session } = useSession.getState()
+  // The server closes the socket before it answers, which would read as an expired session.
+  socket.stop()
+  try {
+    await request('deleteMe')
+  } catch (error) {
+    if (session && session === useSession.getState().session) socket.start(session.token)
+    throw error
+  }
   await endSession()
 }

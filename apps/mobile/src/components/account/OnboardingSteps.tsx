@@ -8,6 +8,7 @@ import { Welcome } from '@/components/shell/Welcome'
 import {
   Button,
   Card,
+  confirmDiscard,
   Field,
   FormError,
   FormText,
@@ -84,7 +85,9 @@ export function FirstDogStep({ you, onBack }: { you: AboutYou; onBack: () => voi
   // Having a home is what ends onboarding, so it is saved last.
   const finish = () => update.mutateAsync({ body: { displayName: you.displayName, ...you.home } })
   const form = useDogForm(undefined, finish)
-  useHardwareBack(onBack)
+  const goBack = () =>
+    void (form.dirty ? confirmDiscard().then((discard) => discard && onBack()) : onBack())
+  useHardwareBack(goBack)
   return (
     <Screen
       headless
@@ -108,7 +111,7 @@ export function FirstDogStep({ you, onBack }: { you: AboutYou; onBack: () => voi
     >
       <Welcome title="Who do you walk?" help="Add your dog to check in at parks." />
       <DogBasics form={form} />
-      <Button variant="ghost" label="Back" onPress={onBack} />
+      <Button variant="ghost" label="Back" onPress={goBack} />
     </Screen>
   )
 }

@@ -37,8 +37,7 @@ export function NotificationEffects() {
       pushService.onMessage((notification) => {
         announced.current.add(notification.id)
         void announce(notification)
-        // Messages have the Inbox, and are not stored as notifications.
-        if (notification.kind !== 'message') void invalidate('listNotifications')
+        void invalidate('listNotifications')
       }),
       banners.onTap(openNotification),
       banners.clear,
