@@ -111,3 +111,9 @@ jest.mock('react-native-maps', () => {
 
 // Skia draws for real in a test file that begins with `@jest-environment ./test/skia-environment.js`.
 require('@shopify/react-native-skia/jestSetup.js')
+
+jest.mock('@react-native-community/datetimepicker', () => {
+  const React = jest.requireActual<typeof import('react')>('react')
+  return (props: object) =>
+    React.createElement('DateTimePicker', { ...props, testID: 'date-time-picker' })
+})

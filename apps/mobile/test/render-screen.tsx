@@ -17,6 +17,9 @@ import { anAccount, listOf, NOW } from './samples'
 
 configure({ asyncUtilTimeout: 20_000 })
 
+// The real client, cache and outbox update screens in their own time, so tests wait with `findBy`.
+beforeEach(() => void Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false }))
+
 afterEach(async () => {
   cleanup()
   closeOverlays()
