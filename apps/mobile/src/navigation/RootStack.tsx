@@ -1,6 +1,5 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
-import { backButton } from './back-button'
-import { headerTitleStyle } from './navigation-theme'
+import { headerOptions } from './header-options'
 import { screenNames, screenTable } from './screen-table'
 import { Tabs } from './Tabs'
 import type { FeatureParams, RootParams } from './types'
@@ -16,12 +15,7 @@ function screenOf<Name extends keyof FeatureParams>(name: Name) {
 
 export function RootStack() {
   return (
-    <Stack.Navigator
-      screenOptions={({ navigation }) => ({
-        headerTitleStyle,
-        ...backButton(() => navigation.goBack()),
-      })}
-    >
+    <Stack.Navigator screenOptions={({ navigation }) => headerOptions(() => navigation.goBack())}>
       <Stack.Screen name="Tabs" component={Tabs} options={{ headerShown: false }} />
       {screenNames.map(screenOf)}
     </Stack.Navigator>

@@ -11,7 +11,7 @@ export function SignInScreen() {
   const expired = useSession((state) => state.expired)
   return (
     <Screen headless offline="Signing in needs a connection">
-      <Welcome title={PRODUCT_NAME} help="See which parks are busy, and who is there right now." />
+      <Welcome title={PRODUCT_NAME} help="Which parks are busy, and who is there." />
       {expired && <Notice text="You were signed out. Sign in again to carry on where you were." />}
       {demo ? (
         <>

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { HOUR } from '@romp/shared'
+import { QueryObserver } from '@tanstack/react-query'
 import { waitFor } from '@testing-library/react-native'
 import * as SecureStore from 'expo-secure-store'
 import { z } from 'zod'
@@ -112,4 +113,15 @@ test("the clock follows the server's when the phone's is 2 h off", async () => {
   FakeWire.latest.deliver({ type: 'hello', serverTime: new Date(8 * HOUR) })
   expect(serverNow()).toBe(8 * HOUR)
   phone.mockRestore()
+})
+
+test('a refresh during a first load is not lost', async () => {
+  serve({})
+  await beginSession(sam)
+  const queryFn = jest.fn().mockResolvedValueOnce('from before').mockResolvedValue('from after')
+  const observer = new QueryObserver(queryClient, { queryKey: keyOf('getUser'), queryFn })
+  const stop = observer.subscribe(() => undefined)
+  FakeWire.latest.deliver({ type: 'refresh' })
+  await waitFor(() => expect(observer.getCurrentResult().data).toBe('from after'))
+  stop()
 })

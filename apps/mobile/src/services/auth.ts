@@ -8,6 +8,7 @@ import { openAccountStorage, wipeAccounts } from './account-storage'
 import { restoreClock, setServerTime } from './clock'
 import { deviceStorage } from './device-storage'
 import { onForegroundChange } from './foreground'
+import { clearPictures } from './picture-cache'
 import { request } from './http'
 import { isOnline, onOnlineChange } from './online'
 import { queryClient, resumeCache } from './query-client'
@@ -82,7 +83,7 @@ export async function endSession({ expired = false } = {}) {
   if ((await deviceStorage.secrets.getItem(TOKEN_KEY)) !== session?.token) return
   await deviceStorage.secrets.removeItem(TOKEN_KEY)
   await deviceStorage.data.removeItem(ACCOUNT_KEY)
-  if (!expired) await wipeAccounts(deviceStorage.data)
+  if (!expired) await Promise.all([wipeAccounts(deviceStorage.data), clearPictures()])
 }
 
 export async function restoreSession() {

@@ -1,6 +1,11 @@
 import { DAY, SECOND } from '@romp/shared'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { QueryClient, type Query } from '@tanstack/react-query'
+import {
+  QueryClient,
+  type InvalidateOptions,
+  type InvalidateQueryFilters,
+  type Query,
+} from '@tanstack/react-query'
 import {
   persistQueryClientRestore,
   persistQueryClientSubscribe,
@@ -15,7 +20,22 @@ export const CACHE_LIFE_MS = 7 * DAY
 /** Android cannot read back a stored value over 2 MB, so long lists are cut. */
 const SAVED_PAGES = 3
 
-export const queryClient = new QueryClient({
+/**
+ * React Query lets a first load that is under way stand as fresh, though its answer may predate
+ * the change that invalidated it. Here such a query is read again when that load ends.
+ */
+class ThoroughClient extends QueryClient {
+  override invalidateQueries(filters?: InvalidateQueryFilters, options?: InvalidateOptions) {
+    const loading = this.getQueryCache().findAll({ ...filters, fetchStatus: 'fetching' })
+    for (const { state, promise, queryKey } of loading) {
+      if (state.data !== undefined) continue
+      promise?.then(() => super.invalidateQueries({ queryKey, exact: true })).catch(() => undefined)
+    }
+    return super.invalidateQueries(filters, options)
+  }
+}
+
+export const queryClient = new ThoroughClient({
   defaultOptions: {
     queries: {
       staleTime: 5 * SECOND,

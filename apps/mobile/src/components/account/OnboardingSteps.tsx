@@ -4,7 +4,6 @@ import { Controller } from 'react-hook-form'
 import { z } from 'zod'
 import { DogBasics } from '@/components/dogs/DogFields'
 import { useDogForm } from '@/components/dogs/use-dog-form'
-import { Welcome } from '@/components/shell/Welcome'
 import {
   Button,
   Card,
@@ -14,6 +13,8 @@ import {
   FormText,
   ListRow,
   Screen,
+  Stack,
+  Text,
   toastError,
   useSchemaForm,
 } from '@/components/ui'
@@ -31,6 +32,19 @@ const aboutYou = z.object({
 
 export type AboutYou = z.output<typeof aboutYou>
 
+function StepHeading({ step, title }: { step: number; title: string }) {
+  return (
+    <Stack gap="none">
+      <Text variant="small" bold color="link">
+        Step {step} of 2
+      </Text>
+      <Text variant="hero" role="heading">
+        {title}
+      </Text>
+    </Stack>
+  )
+}
+
 export function AboutYouStep({
   draft,
   onNext,
@@ -41,7 +55,7 @@ export function AboutYouStep({
   const form = useSchemaForm(aboutYou, draft ?? { displayName: '', home: null }, onNext)
   return (
     <Screen headless footer={<Button label="Continue" onPress={form.submit} />}>
-      <Welcome title="Welcome" help="Two quick steps, and you are out of the door." />
+      <StepHeading step={1} title="About you" />
       <FormText
         control={form.control}
         name="displayName"
@@ -56,7 +70,7 @@ export function AboutYouStep({
         render={({ field: { value, onChange }, fieldState }) => (
           <Field
             label="Home"
-            help="For nearby parks and lost-dog alerts. Nobody else sees it."
+            help="For nearby parks and lost-dog alerts. It stays private."
             error={fieldState.error?.message}
           >
             {value ? (
@@ -109,7 +123,7 @@ export function FirstDogStep({ you, onBack }: { you: AboutYou; onBack: () => voi
         </>
       }
     >
-      <Welcome title="Who do you walk?" help="Add your dog to check in at parks." />
+      <StepHeading step={2} title="Who do you walk?" />
       <DogBasics form={form} />
       <Button variant="ghost" label="Back" onPress={goBack} />
     </Screen>

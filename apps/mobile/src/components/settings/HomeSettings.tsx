@@ -19,7 +19,6 @@ export function HomeSettings() {
           icon={House}
           title={settings.homeName ?? 'Your home'}
           subtitle="Nobody else sees this."
-          aria-label={`Change home, now ${settings.homeName ?? 'unnamed'}`}
           onPress={() => setPicking(true)}
         />
         <Stack padding="lg">

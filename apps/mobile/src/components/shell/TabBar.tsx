@@ -49,13 +49,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
             >
               <View style={[styles.icon, selected && styles.selected]}>
                 <Icon icon={ICONS[name] ?? House} size={22} color={ink} />
-                <View style={styles.count}>
-                  <CountBadge count={count} />
-                </View>
               </View>
               <Text variant="tab" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {name}
               </Text>
+              <View style={styles.count}>
+                <CountBadge count={count} />
+              </View>
             </Touchable>
           )
         })}
@@ -74,5 +74,5 @@ const useStyles = themedStyles((colors) => ({
   tab: { flex: 1, height: 60, alignItems: 'center', gap: 2 },
   icon: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: 15 },
   selected: { backgroundColor: colors.tint },
-  count: { position: 'absolute', top: -2, left: 30 },
+  count: { position: 'absolute', top: 4, left: '55%' },
 }))

@@ -58,7 +58,7 @@ const useStyles = themedStyles((colors) => ({
     borderWidth: 1,
     backgroundColor: colors.card,
   },
-  neutral: { backgroundColor: colors.tint, borderColor: colors.tint },
+  neutral: { backgroundColor: colors.tint, borderColor: colors.hairline },
   primary: { backgroundColor: colors.primary, borderColor: colors.primary },
   success: { borderColor: colors.greenDot },
   warning: { borderColor: colors.amberDot },

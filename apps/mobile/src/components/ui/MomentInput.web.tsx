@@ -22,7 +22,7 @@ export function MomentInput({ mode, label, error, value, onChange, min, max }: M
         background: colors.card,
         color: colors.text,
         colorScheme: dark ? 'dark' : 'light',
-        font: `${typeScale.body.fontSize}px system-ui, sans-serif`,
+        font: `${typeScale.body.fontSize}px -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Arial, sans-serif`,
       }}
     />
   )

@@ -1,6 +1,14 @@
 import X from 'lucide-react-native/icons/x'
-import { useEffect, type ReactNode } from 'react'
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native'
+import { useEffect, useRef, type ReactNode } from 'react'
+import {
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+  type GestureResponderEvent,
+  type ViewProps,
+} from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { COLUMN_WIDTH, motion, radius, space, themedStyles } from '@/theme'
@@ -10,6 +18,8 @@ import { Row } from './Layout'
 import { Text } from './Text'
 
 const RISE = 240
+const DISMISS_DRAG = 80
+const SPRING = { ...motion.sheet, mass: 1, overshootClamping: true }
 const PADDING = 20
 
 export interface SheetFrameProps {
@@ -28,8 +38,22 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }) {
   const insets = useSafeAreaInsets()
   const drop = useSharedValue(RISE)
   useEffect(() => {
-    drop.set(withSpring(0, { ...motion.sheet, mass: 1, overshootClamping: true }))
+    drop.set(withSpring(0, SPRING))
   }, [drop])
+  const grabbedAt = useRef(0)
+  const dragOf = ({ nativeEvent }: GestureResponderEvent) =>
+    Math.max(0, nativeEvent.pageY - grabbedAt.current)
+  const settle = () => drop.set(withSpring(0, SPRING))
+  const dragToClose: ViewProps = {
+    onStartShouldSetResponder: () => true,
+    onResponderGrant: ({ nativeEvent }) => void (grabbedAt.current = nativeEvent.pageY),
+    onResponderMove: (event) => drop.set(dragOf(event)),
+    onResponderTerminate: settle,
+    onResponderRelease: (event) => {
+      settle()
+      if (dragOf(event) > DISMISS_DRAG) onClose()
+    },
+  }
   const rise = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }))
 
   return (
@@ -49,13 +73,15 @@ export function SheetFrame(props: SheetFrameProps & { above?: ReactNode }) {
           style={{ flex: 1, minHeight: insets.top + space.xl }}
         />
         <Animated.View style={[styles.sheet, { paddingBottom: insets.bottom + PADDING }, rise]}>
-          <View style={styles.handle} />
-          <Row justify="space-between" style={styles.header}>
-            <Text variant="title" role="heading" aria-level={2}>
-              {title}
-            </Text>
-            <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
-          </Row>
+          <View {...dragToClose}>
+            <View style={styles.handle} />
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="title" role="heading" aria-level={2} selectable={false}>
+                {title}
+              </Text>
+              <IconButton icon={X} label="Close" color="textSecondary" onPress={onClose} />
+            </Row>
+          </View>
           <ScrollView
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={flush ? styles.rows : styles.content}

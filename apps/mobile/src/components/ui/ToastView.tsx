@@ -12,7 +12,7 @@ import { Touchable } from './Touchable'
 
 const BRIEF_MS = 3.5 * SECOND
 const LONG_MS = 7 * SECOND
-const BELOW_HEADER = 64
+const BELOW_HEADER = 72
 
 const dismiss = () => useOverlays.setState({ toast: undefined })
 

@@ -1,6 +1,0 @@
-import type { NativeStackNavigationOptions } from '@react-navigation/native-stack'
-
-/** Phones keep the system's own. */
-export const backButton = (_goBack: () => void): NativeStackNavigationOptions => ({
-  headerBackButtonDisplayMode: 'minimal',
-})
