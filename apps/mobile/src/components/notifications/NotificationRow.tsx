@@ -3,7 +3,7 @@ import { View } from 'react-native'
 import { Badge, Icon, ListRow, Text } from '@/components/ui'
 import { formatAgo } from '@/lib/format'
 import { radius, themedStyles } from '@/theme'
-import { KIND_ICON, openNotification } from './kinds'
+import { hasTarget, KIND_ICON, openNotification } from './kinds'
 
 interface Props {
   notification: Notification
@@ -24,7 +24,7 @@ export function NotificationRow({ notification, isNew, now }: Props) {
       title={title}
       subtitle={body}
       trailing={isNew ? <Badge tone="primary" label="New" /> : undefined}
-      onPress={() => openNotification(notification)}
+      onPress={hasTarget(notification) ? () => openNotification(notification) : undefined}
     >
       <Text variant="caption" color="textSecondary">
         {formatAgo(createdAt, now)}

@@ -1,4 +1,4 @@
-import type { Notification, NotificationKind } from '@romp/shared'
+import { notificationTarget, type Notification, type NotificationKind } from '@romp/shared'
 import type { LucideIcon } from 'lucide-react-native'
 import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
@@ -18,6 +18,9 @@ export const KIND_ICON: Record<NotificationKind, LucideIcon> = {
   support: CircleQuestionMark,
 }
 
+export const hasTarget = (notification: Notification) =>
+  Object.keys(notificationTarget.parse(notification)).length > 0
+
 export function openNotification(notification: Notification) {
   const { reportId, threadId, bookingId, placeId, ticketId } = notification
   if (!notification.read) markRead([notification.id])
@@ -26,4 +29,5 @@ export function openNotification(notification: Notification) {
   else if (bookingId) navigationRef.navigate('BookingStatus', { bookingId })
   else if (placeId) navigationRef.navigate('ParkDetail', { placeId })
   else if (ticketId) navigationRef.navigate('Support')
+  else navigationRef.navigate('Notifications')
 }

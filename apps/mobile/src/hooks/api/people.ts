@@ -4,7 +4,7 @@ import { toastError } from '@/components/ui'
 import { request } from '@/services/http'
 import { queryClient } from '@/services/query-client'
 import { defineWrite } from '@/store/outbox'
-import { invalidate, updateAnswers } from './keys'
+import { updateAnswers } from './keys'
 import { useRoute, useWrite } from './route'
 
 export const useUser = (id: string) => useRoute('getUser', { params: { id } }, { persist: true })
@@ -27,7 +27,8 @@ const follows = defineWrite({
     const match = { params: { id: params.targetId } }
     updateAnswers('getUser', match, (user) => withFollow(user, isFollowed))
     updateAnswers('getDog', match, (dog) => withFollow(dog, isFollowed))
-    void invalidate('getUser', 'getDog', 'listFollowers')
+    // A follow changes the feed, and may make two people friends.
+    void queryClient.invalidateQueries()
   },
   onRefused: toastError,
 })
