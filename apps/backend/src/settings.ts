@@ -1,5 +1,6 @@
 import proxyAddress from 'proxy-addr'
 import { z } from 'zod'
+import { LONGEST_ANSWER_WAIT_MS } from '@romp/shared'
 import { OperatorError } from './runtime/operator-error'
 
 const PORT_RANGE = 'Expected a port number, from 0 to 65535'
@@ -42,7 +43,7 @@ const environment = z.object({
     .number()
     .int()
     .min(1)
-    .max(120_000)
+    .max(LONGEST_ANSWER_WAIT_MS)
     .default(45_000)
     .describe('how long to wait for that model'),
   RATE_LIMIT_FACTOR: z.coerce.number().min(1).default(1).describe('multiplies every rate limit'),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, it } from 'vitest'
-import { MINUTE } from '@romp/shared'
+import { ASSISTANT_DISCLAIMER, MINUTE } from '@romp/shared'
 import { walker } from '../support/parks'
 import { HOME, type TestUser } from '../support/server'
 import { serverForFile } from '../support/use-server'
@@ -19,7 +19,7 @@ describe('an answer', () => {
     expect(young).toMatchObject({
       role: 'assistant',
       source: 'guide',
-      disclaimer: 'This is not veterinary advice.',
+      disclaimer: ASSISTANT_DISCLAIMER,
     })
     expect(young.text).toMatch(/4 months old[^]*Pip is still growing[^]*brain work/)
     expect((await ask(sam, 'How much exercise is enough?', senior.id)).text).toMatch(
@@ -36,6 +36,11 @@ describe('an answer', () => {
     expect((await ask(sam, 'Enough exercise?', sam.dog.id)).text).toContain(
       'Biscuit had 1 park visit, 35 minutes in all',
     )
+  })
+
+  it('leads with a caution when the question holds one worrying sign', async () => {
+    const { text } = await ask(await server.signUp(), 'He threw up this morning')
+    expect(text).toMatch(/^If this is sudden[^]*Vomiting/)
   })
 
   it('admits what it does not know, and gives no dose', async () => {

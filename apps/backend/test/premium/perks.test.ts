@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 import { eq } from 'drizzle-orm'
 import { describe, expect, it } from 'vitest'
 import { MINUTE } from '@romp/shared'
-import { users } from '../../src/db/schema/accounts'
 import { adminActions } from '../../src/db/schema/admin-log'
+import { signUpAdmin } from '../support/bookings'
 import { walker } from '../support/parks'
 import type { TestUser } from '../support/server'
 import { serverForFile } from '../support/use-server'
@@ -61,12 +61,8 @@ describe('support', () => {
   }
 
   it('queues premium first and then oldest first, and tells the sender of a reply', async () => {
-    const [free, paying, admin] = [
-      await server.signUp(),
-      await server.signUp(),
-      await server.signUp(),
-    ]
-    await server.ctx.db.update(users).set({ isAdmin: true }).where(eq(users.id, admin.id))
+    const [free, paying] = [await server.signUp(), await server.signUp()]
+    const admin = await signUpAdmin(server)
     await paying.call('subscribe')
     const clientId = randomUUID()
     const first = await write(free, 'free 1', clientId)

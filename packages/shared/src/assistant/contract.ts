@@ -11,10 +11,15 @@ import {
 } from '../contract/fields'
 import type { RouteTable } from '../contract/route'
 import { place } from '../places'
+import { MINUTE } from '../time'
 
 export const MAX_QUESTION_LENGTH = 1000
 export const QUESTIONS_A_DAY = { free: 30, premium: 200 }
-export const ASSISTANT_DISCLAIMER = 'This is not veterinary advice.'
+export const ASSISTANT_DISCLAIMER =
+  'This is not veterinary advice. If your dog seems unwell or hurt, call a vet.'
+
+/** The most that ASSISTANT_TIMEOUT_MS may be, which the app waits out. */
+export const LONGEST_ANSWER_WAIT_MS = 2 * MINUTE
 
 export const nearbyVet = place.pick({ id: true, name: true, address: true, lat: true, lng: true })
 

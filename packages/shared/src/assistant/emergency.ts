@@ -1,5 +1,9 @@
-import { CONDITIONS, OBJECTS, POISONS, SIGNS, TOOK, type EmergencyKind } from './emergency-signs'
+import { metresBetween, type Point } from '../geo'
+import { ateSomethingDoubtful, mentionsPoisoning } from './ingestion'
+import { anyOf } from './pattern'
+import { CONDITIONS, SIGNS, type EmergencyKind } from './signs'
 import { mendSpelling, plainWords } from './spelling'
+import { countWorries } from './worries'
 
 export const EMERGENCY_OPENING = 'Contact a vet now'
 
@@ -7,7 +11,7 @@ const FIRST_AID: Record<EmergencyKind, string> = {
   poison:
     'This could be poisoning, so do not wait for signs. Do not make your dog vomit unless a vet tells you to. Take the packet or a sample, and note how much and when.',
   swallowed:
-    'A swallowed object can block or tear the gut. Do not make your dog vomit, give no food, and never pull on string that is hanging out.',
+    'What your dog ate may be poisonous or block the gut, and a vet can tell you by phone. Do not make your dog vomit, and never pull on string that is hanging out. Keep the packet or what is left.',
   bloat:
     'This could be bloat, which can kill within hours. Give no food or water, and leave straight away.',
   breathing:
@@ -25,61 +29,66 @@ const FIRST_AID: Record<EmergencyKind, string> = {
     'This may not be safe to wait on. Keep your dog quiet, and give no food or medicine until you have spoken to a vet.',
 }
 
-const anyOf = (patterns: string[]) =>
-  new RegExp(`\\b(?:${patterns.join('|').replaceAll(' ~ ', ' (?:\\w+ ){0,4}')})\\b`)
-
-const compile = (table: Partial<Record<EmergencyKind, string[]>>) =>
-  (Object.keys(table) as EmergencyKind[]).map((kind) => ({
-    kind,
-    pattern: anyOf(table[kind] ?? []),
-  }))
+const compile = (table: typeof SIGNS) =>
+  table.map(([kind, patterns]) => ({ kind, pattern: anyOf(patterns) }))
 
 const signs = compile(SIGNS)
 const conditions = compile(CONDITIONS)
-const poison = anyOf([POISONS])
-const took = anyOf([TOOK])
-const ateObject = anyOf([`(ate|eaten|swallowed|gulped|gobbled|wolfed|ingested) ~ (${OBJECTS})`])
 
 /** Phrases that only sound alarming, and signs that the owner rules out. */
-const HARMLESS = new RegExp(
-  anyOf([
+const FALSE_ALARMS = anyOf(
+  [
     'chocolate (lab|labs|labrador|labradors|brown|colou?red|coat|poodle|cocker|doodle)',
-    '(named|called|name is) \\w+|coffee (table|shop)|choke (chain|collar)|stroke (him|her|my|a|the)',
-    '(teeth|tooth|hair|fur) (\\w+ )?(fell|fallen) out|parvo (shot|shots|vaccine|jab|booster)',
-    '(no|not|isnt|without|never had) (a |any )?(blood|bleeding|swelling|swollen|bloated|choking|seizures?|wheezing)',
-  ]).source,
+    '(named|name is) \\w+|coffee (table|shop)|choke (chain|collar)|stroke (him|her|my|a|the)',
+    '(teeth|tooth|hair|fur) (\\w+ )?(fell|fallen) out|fell asleep|parvo (shot|shots|vaccine|jab|booster)|emergency (kit|fund|recall|contact)',
+    'ticks? (is )?stuck|passed out (on|in) (the|his|her|my) (couch|sofa|bed|lap)',
+    '(no|not|isnt|without|never had) (a |an |any )?(blood|bleeding|swelling|swollen|bloated|choking|seizures?|wheezing|vomiting|fever|lethargic|emergency|urgent|in pain)',
+  ],
   'g',
 )
 
 /** The owner is reading up, unless the same message also says that it is happening. */
 const READING_UP = anyOf([
-  'prevent|preventing|avoid|avoiding|prone|risk|risks|protect|vaccinate|vaccinated',
-  'what (is|are|causes)|whats (a|the)|(signs|symptoms) of|tell me about|(can|do) (dogs|puppies|\\w+s) get',
+  'prevent|preventing|avoid|avoiding|prone|risks?|protect|vaccinate|prepare|learn',
+  'what (is|are|causes)|whats (a|the)|(signs|symptoms) of|tell me about|(can|do) \\w+s get',
 ])
 const HAPPENING = anyOf([
   'now|just|today|tonight|ago|suddenly|help|think|has|had|having|showing|looks|seems|hes|shes|(he|she|dog|puppy) is',
 ])
-const ASKING_IF_SAFE = anyOf([
-  'can|could|should|may|safe|ok|okay|bad|good|toxic|poisonous|dangerous|why|which|what|how|keep|stop|allowed',
-])
+
+function emergencyIn(words: string): EmergencyKind | null {
+  if (mentionsPoisoning(words)) return 'poison'
+  const named = READING_UP.test(words) && !HAPPENING.test(words) ? [] : conditions
+  const match = [...signs, ...named].find(({ pattern }) => pattern.test(words))
+  if (match) return match.kind
+  if (ateSomethingDoubtful(words)) return 'swallowed'
+  return countWorries(words) >= 2 ? 'other' : null
+}
 
 /**
  * Whether a message describes an emergency, and which first aid fits. It leans toward raising the
  * alarm, since a needless call costs far less than a missed one.
  */
 export function findEmergency(message: string): EmergencyKind | null {
-  const typed = plainWords(message)
-  // Both readings count, so that mending a word can never hide a sign.
-  for (const reading of new Set([typed, mendSpelling(typed)])) {
-    const words = reading.replace(HARMLESS, '_')
-    if (poison.test(words) && (took.test(words) || !ASKING_IF_SAFE.test(words))) return 'poison'
-    if (ateObject.test(words)) return 'swallowed'
-    const named = READING_UP.test(words) && !HAPPENING.test(words) ? [] : conditions
-    const match = [...named, ...signs].find(({ pattern }) => pattern.test(words))
-    if (match) return match.kind
+  // Every reading counts, so that neither a mended word nor a nearby sentence can hide a sign.
+  const passages = [message, ...message.split(/[.!?\n]+/)].map(plainWords)
+  for (const reading of new Set([...passages.map(mendSpelling), ...passages])) {
+    const kind = emergencyIn(reading.replace(FALSE_ALARMS, '_'))
+    if (kind) return kind
   }
   return null
 }
 
+/** One lesser sign: not enough to raise the alarm, and too much to pass over in silence. */
+export const soundsWorrying = (message: string) =>
+  countWorries(mendSpelling(plainWords(message)).replace(FALSE_ALARMS, '_')) > 0
+
 export const emergencyAdvice = (kind: EmergencyKind) =>
   `${EMERGENCY_OPENING}. ${FIRST_AID[kind]}\n\nPhone ahead so that they are ready. If your vet is closed, their message should name an emergency clinic.`
+
+export const VETS_SHOWN = 3
+const FARTHEST_VET_M = 100_000
+
+/** Naming a vet in another city would be worse than naming none. */
+export const vetsWithinReach = <Vet extends Point>(from: Point, vets: Vet[]) =>
+  vets.filter((vet) => metresBetween(from, vet) <= FARTHEST_VET_M)

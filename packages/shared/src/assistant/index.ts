@@ -1,4 +1,4 @@
 export * from './contract'
 export * from './emergency'
 export { plainWords } from './spelling'
-export type { EmergencyKind } from './emergency-signs'
+export type { EmergencyKind } from './signs'

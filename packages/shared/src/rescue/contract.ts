@@ -21,15 +21,19 @@ import { MAX_LOST_PHOTOS } from './rules'
 export const lostReportType = z.enum(['lost', 'found'], 'Choose lost or found')
 export const lostReportState = z.enum(['open', 'reunited', 'closed'])
 
+/** The form holds files from the device where the route takes their URLs. */
+export const lostPhotos = <Photo extends z.ZodType>(photo: Photo) =>
+  z
+    .array(photo)
+    .min(1, 'Add at least one photo')
+    .max(MAX_LOST_PHOTOS, `Add at most ${MAX_LOST_PHOTOS} photos`)
+
 export const lostReportInput = z.object({
   type: lostReportType,
   dogName: text(40).nullish(),
   breed: requiredText(60, 'Enter a breed, or "Not sure"'),
   description: requiredText(2000, 'Say what the dog looks like'),
-  photos: z
-    .array(uploadUrl)
-    .min(1, 'Add at least one photo')
-    .max(MAX_LOST_PHOTOS, `Add at most ${MAX_LOST_PHOTOS} photos`),
+  photos: lostPhotos(uploadUrl),
   lastSeenLat: latitude,
   lastSeenLng: longitude,
   lastSeenAt: sentTime,

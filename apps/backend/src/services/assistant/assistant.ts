@@ -2,7 +2,9 @@ import {
   emergencyAdvice,
   findEmergency,
   nearbyVet,
-  metresBetween,
+  soundsWorrying,
+  VETS_SHOWN,
+  vetsWithinReach,
   type EmergencyKind,
   type Point,
   type QuestionInput,
@@ -20,10 +22,10 @@ import { historyOf } from './history'
 import { askModel } from './model'
 import { subjectOf } from './subject'
 
-const VETS_SHOWN = 3
-/** Naming a vet in another city would be worse than naming none. */
-const FARTHEST_VET_M = 100_000
 const TURNS_SENT = 6
+
+const CAUTION =
+  'If this is sudden, severe or getting worse, call a vet now. I can miss an emergency.'
 
 const NOT_KNOWN =
   'I don’t know that one. I can help with feeding, health, grooming, training, behavior and breeds, so try asking another way. If you are worried about your dog, call your vet.'
@@ -31,9 +33,7 @@ const NOT_KNOWN =
 async function vetsNear(ctx: Context, from: Point | undefined) {
   if (!from) return []
   const vets = await findPlaces(ctx, { from, kind: 'vet', limit: VETS_SHOWN })
-  return vets
-    .filter((vet) => metresBetween(from, vet) <= FARTHEST_VET_M)
-    .map((vet) => nearbyVet.parse(vet))
+  return vetsWithinReach(from, vets).map((vet) => nearbyVet.parse(vet))
 }
 
 async function emergencyReply(
@@ -88,7 +88,10 @@ export async function askAssistant(ctx: Context, user: User, question: QuestionI
   const giveBack = await takeQuestion(ctx, user)
   let counts = false
   try {
-    const reply = await everydayReply(ctx, user.id, question.text, dog)
+    const usual = await everydayReply(ctx, user.id, question.text, dog)
+    const reply = soundsWorrying(question.text)
+      ? { ...usual, text: `${CAUTION}\n\n${usual.text}` }
+      : usual
     const { answer, isNew } = await saveExchange(ctx, user.id, question, reply)
     counts = isNew
     return answer

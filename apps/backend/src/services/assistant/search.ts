@@ -80,7 +80,7 @@ function buildIndex() {
 const index = buildIndex()
 const pages = new Map(GUIDE.map((page) => [page.id, page]))
 
-const SHORTEST_FUZZY = 6
+const SHORTEST_FUZZY = 7
 /** Without one of a page's names, a question must share this many words with the page. */
 const WORDS_WITHOUT_A_NAME = 3
 

@@ -1,9 +1,15 @@
+import { AssistantScreen } from '@/screens/AssistantScreen'
+import { InsightsScreen } from '@/screens/InsightsScreen'
+import { PremiumScreen } from '@/screens/PremiumScreen'
+import { SupportScreen } from '@/screens/SupportScreen'
 import type { ScreenTable } from '../types'
 import { UnbuiltScreen } from '../UnbuiltScreen'
 
 export type RescueParams = {
   Rescue: undefined
   LostReport: { reportId: string }
+  /** Edits `reportId` or the refused write `unsentId`, or starts from the details of `dogId`. */
+  LostReportForm: { reportId?: string; unsentId?: string; dogId?: string } | undefined
   Assistant: undefined
   Premium: undefined
   Insights: undefined
@@ -13,8 +19,9 @@ export type RescueParams = {
 export const rescueScreens: ScreenTable<keyof RescueParams> = {
   Rescue: { component: UnbuiltScreen, title: 'Rescue hub', path: 'rescue' },
   LostReport: { component: UnbuiltScreen, title: 'Report', path: 'rescue/:reportId' },
-  Assistant: { component: UnbuiltScreen, title: 'Assistant', path: 'assistant' },
-  Premium: { component: UnbuiltScreen, title: 'Premium', path: 'premium' },
-  Insights: { component: UnbuiltScreen, title: 'Insights', path: 'insights' },
-  Support: { component: UnbuiltScreen, title: 'Support', path: 'support' },
+  LostReportForm: { component: UnbuiltScreen, title: 'Report a dog', path: 'report-a-dog' },
+  Assistant: { component: AssistantScreen, title: 'Assistant', path: 'assistant' },
+  Premium: { component: PremiumScreen, title: 'Premium', path: 'premium' },
+  Insights: { component: InsightsScreen, title: 'Insights', path: 'insights' },
+  Support: { component: SupportScreen, title: 'Support', path: 'support' },
 }

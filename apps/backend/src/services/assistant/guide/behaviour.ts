@@ -5,7 +5,7 @@ export const behaviour: Chapter = {
     title: 'Barking',
     words: 'bark, yap, noisy, quiet, doorbell, mailman, window, whining',
     answer:
-      'Work out what the barking is for. For passers-by, cover the window and play background sound. For the doorbell, practise ringing it and tossing treats on a mat. For attention, reward quiet before the barking starts. Shouting and anti-bark collars tend to add stress. If it happens when you are out, film it, as it may be distress.',
+      'Work out what the barking is for. For passers-by, cover the window and play background sound. For the doorbell, practice ringing it and tossing treats on a mat. For attention, reward quiet before the barking starts. Shouting and anti-bark collars tend to add stress. If it happens when you are out, film it, as it may be distress.',
     usesActivity: true,
   },
   chewing: {
@@ -34,7 +34,7 @@ export const behaviour: Chapter = {
     words:
       'alone, separation anxiety, left, leave home, at work, by himself, by herself, howl, cries when i leave, clingy, follows me',
     answer:
-      'Most adults manage about four hours alone, and need a break or a walker beyond that. Film your dog: pacing, howling or scratching at doors is panic, not naughtiness. Practise absences short enough that they stay calm, even seconds, and build slowly. Use a sitter meanwhile. If progress stalls, your vet can help.',
+      'Most adults manage about four hours alone, and need a break or a walker beyond that. Film your dog: pacing, howling or scratching at doors is panic, not naughtiness. Practice absences short enough that they stay calm, even seconds, and build slowly. Use a sitter meanwhile. If progress stalls, your vet can help.',
     notes: { puppy: '{name} is too young for more than an hour or two alone.' },
   },
   reactivity: {
@@ -88,7 +88,7 @@ export const behaviour: Chapter = {
     title: 'Begging and stealing food',
     words: 'beg, steal food, counter surfing, table, kitchen, bin, garbage',
     answer:
-      'One success keeps the habit going for weeks, so clear the counters, latch the bin and never feed from the table. Give your dog a stuffed toy on a mat while you cook and eat, and reward them for staying there. A sudden rise in hunger is worth a vet check.',
+      'One success keeps the habit going for weeks, so clear the counters, latch the trash can and never feed from the table. Give your dog a stuffed toy on a mat while you cook and eat, and reward them for staying there. A sudden rise in hunger is worth a vet check.',
   },
   chasing: {
     title: 'Chasing',
@@ -104,7 +104,7 @@ export const behaviour: Chapter = {
     title: 'Dogs, babies and children',
     words: 'baby, newborn, toddler, kids, children',
     answer:
-      'Never leave a dog alone with a baby or young child, however gentle the dog. Before a baby comes, set up gates, shift routines and practise settling on a mat. Teach children not to hug, climb on, or disturb a dog who is eating or resting. Give your dog a place to get away, and seek help at the first growl.',
+      'Never leave a dog alone with a baby or young child, however gentle the dog. Before a baby comes, set up gates, shift routines and practice settling on a mat. Teach children not to hug, climb on, or disturb a dog who is eating or resting. Give your dog a place to get away, and seek help at the first growl.',
   },
   'other-pets': {
     title: 'Cats and second dogs',

@@ -16,7 +16,8 @@ export const choosing: Chapter = {
   },
   lifespan: {
     title: 'Lifespan and dog years',
-    words: 'lifespan, life expectancy, how long live, dog years, human years',
+    words:
+      'lifespan, life expectancy, how long live, usually live, live to, live for, dog years, human years',
     answer:
       'Small dogs often live 12 to 16 years, medium ones 11 to 14, large ones 9 to 13 and giants 7 to 10. In human terms, the first year is about 15, the second brings a dog to about 24, and each one after adds four to seven, more for bigger dogs. Staying lean and having clean teeth both help.',
   },

@@ -106,7 +106,8 @@ export const dailyLife: Chapter = {
   },
   sleep: {
     title: 'Sleep',
-    words: 'sleep, nap, night, bedtime, wakes up, bed, dreaming, twitching in sleep',
+    words:
+      'sleep, nap, at night, all night, every night, bedtime, wakes up, bed, dreaming, twitching in sleep',
     answer:
       'Adults sleep about 12 to 14 hours a day, and puppies and seniors up to 18 or 20. Twitching in dreams is normal. For quiet nights, keep a routine, make a last toilet trip, and keep any night outings dull. Sharing your bed is fine if you both like it. A sudden change in sleep is worth a vet visit.',
     notes: {
@@ -118,7 +119,7 @@ export const dailyLife: Chapter = {
   'new-dog': {
     title: 'Bringing a dog home',
     words:
-      'new puppy, new dog, adopted, bringing home, first night, first week, supplies, checklist, buy, settle in, moving house',
+      'new puppy, new dog, adopted, bringing home, first night, first week, supplies, checklist, need to buy, settle in, moving house',
     answer:
       'Have ready a bed, bowls, the food they are used to, a harness, leash, ID tag, chews, a gate or pen and enzyme cleaner. Keep the first days quiet, with a steady routine and few visitors. Book a vet check in the first week and update the microchip. Settling into any new home can take three months.',
   },

@@ -4,7 +4,7 @@ export const feeding: Chapter = {
   'meal-amount': {
     title: 'How much and how often to feed',
     words:
-      'feed, fed, meals, portion, amount, cups, grams, scoop, calories, schedule, twice, breakfast, dinner, hungry, gulps, eats too fast, slow feeder',
+      'feed, fed, meals, much food, much kibble, many cups, portion, amount, cups, grams, scoop, calories, schedule, twice, breakfast, dinner, hungry, gulps, eats too fast, slow feeder',
     answer:
       'Start from the chart on the bag, using the weight your dog should be, and weigh the food rather than scooping it. Most adults do well on two meals a day. Check the waist and ribs every two weeks and change the amount by about a tenth if needed. Keep treats under a tenth of the day’s calories. A slow-feeder bowl helps a dog who gulps.',
     notes: {
@@ -23,7 +23,7 @@ export const feeding: Chapter = {
     words:
       'brand, kibble, dry food, wet food, canned, grain free, diet, nutrition, ingredients, protein, vegan, vitamins, supplements',
     answer:
-      'Pick a food labelled complete and balanced for your dog’s life stage (AAFCO or FEDIAF), from a maker that employs a veterinary nutritionist. Dry and wet are both fine. Grain allergies are rare, and some grain-free foods rich in peas or lentils have been linked with heart disease, so ask your vet before choosing one. A complete food needs no added vitamins.',
+      'Pick a food labeled complete and balanced for your dog’s life stage (AAFCO or FEDIAF), from a maker that employs a veterinary nutritionist. Dry and wet are both fine. Grain allergies are rare, and some grain-free foods rich in peas or lentils have been linked with heart disease, so ask your vet before choosing one. A complete food needs no added vitamins.',
     notes: {
       puppy:
         '{name} needs a food made for growth. If they will be big, choose a large-breed puppy food.',
@@ -32,7 +32,8 @@ export const feeding: Chapter = {
   },
   'changing-food': {
     title: 'Changing food',
-    words: 'switch, swap, transition, new food, different food, adult food, puppy food',
+    words:
+      'switch, switch kibble, switch food, change food, swap, transition, new food, different food, adult food, puppy food',
     answer:
       'Change over about a week: a quarter new food for two days, then half, then three quarters, then all. Slow down if stools go soft. Move from puppy to adult food when growth ends, which is about 10 to 12 months for small dogs, 12 to 15 for medium ones and 18 to 24 for the largest.',
   },
@@ -51,7 +52,7 @@ export const feeding: Chapter = {
     words:
       'toxic, dangerous, harmful, never eat, chocolate, cocoa, grapes, raisins, onion, garlic, xylitol, sweetener, macadamia, nuts, avocado, alcohol, beer, coffee, caffeine, dough, cherries, mushrooms',
     answer:
-      'Never give chocolate, grapes, raisins, sultanas, onion, garlic, leeks, macadamias, alcohol, coffee, raw yeast dough, wild mushrooms, mouldy food or anything with xylitol (birch sugar). They can harm the heart, kidneys, liver or blood, and signs may take days to show. Avocado, fruit stones, corn cobs and fatty leftovers are best avoided too. If your dog has had any of the poisonous ones, call a vet now rather than waiting for signs.',
+      'Never give chocolate, grapes, raisins, sultanas, onion, garlic, leeks, macadamias, alcohol, coffee, raw yeast dough, wild mushrooms, moldy food or anything with xylitol (birch sugar). They can harm the heart, kidneys, liver or blood, and signs may take days to show. Avocado, fruit stones, corn cobs and fatty leftovers are best avoided too. If your dog has had any of the poisonous ones, call a vet now rather than waiting for signs.',
     notes: { small: 'For a dog of {name}’s size, a very small amount can be dangerous.' },
   },
   chews: {
@@ -64,7 +65,7 @@ export const feeding: Chapter = {
   weight: {
     title: 'A healthy weight',
     words:
-      'overweight, fat, obese, chubby, chunky, heavy, slim, lose weight, gain weight, underweight, thin, skinny, ribs, weigh, pounds',
+      'weight, overweight, fat, obese, chubby, chunky, heavy, slim, lose weight, gain weight, underweight, thin, skinny, ribs, weigh, pounds',
     answer:
       'You should feel the ribs easily under a thin cover, and see a waist from above. To slim a dog, weigh every meal, cut the total by about a tenth, count treats, and add walking gradually. Aim to lose about 1% of body weight a week. If ribs and hips stand out, or weight changes with no change in food, see your vet.',
     notes: {
@@ -83,7 +84,7 @@ export const feeding: Chapter = {
   },
   'raw-diet': {
     title: 'Raw and home-cooked diets',
-    words: 'raw, barf, homemade, home cooked, cook, recipe, fresh food',
+    words: 'raw, barf, homemade, home cooked, cook, fresh food',
     answer:
       'Raw diets have no proven benefit over a complete cooked food, and can carry salmonella and other germs to dogs and people. Avoid them if anyone at home is very young, old, pregnant or unwell. Most home recipes lack nutrients, so if you want to cook, get a recipe from a veterinary nutritionist and follow it exactly.',
     notes: { puppy: 'An unbalanced diet can harm {name}’s growing bones for life.' },
@@ -91,7 +92,7 @@ export const feeding: Chapter = {
   appetite: {
     title: 'Fussy eating and lost appetite',
     words:
-      'picky, fussy, appetite, not eating, wont eat, refuses food, off food, skips meals, leaves dinner',
+      'picky, fussy, nose up, stopped eating, isnt eating, appetite, not eating, wont eat, refuses food, off food, skips meals, leaves dinner',
     answer:
       'A bright, playful dog who skips one meal is usually fine. Put food down for 15 minutes, lift it until the next meal, and cut back on treats. A splash of warm water helps. Call your vet if your dog has not eaten for a day, or sooner with vomiting, tiredness or trouble chewing.',
     notes: {

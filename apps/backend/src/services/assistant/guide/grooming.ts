@@ -25,15 +25,15 @@ export const grooming: Chapter = {
   },
   nails: {
     title: 'Nails',
-    words: 'nail, claws, clippers, trim, grinder, dremel, dewclaw, toenails',
+    words: 'nail, cut nails, claws, clippers, trim, grinder, dremel, dewclaw, toenails',
     answer:
-      'Trim every three or four weeks, or when nails click on the floor. Take thin slivers, and stop before the pink quick, or at a dark dot in the centre of a black nail. If you nick it, press on styptic powder or cornstarch. For a worried dog, pair the sight of the clippers with treats, then do one nail a day.',
+      'Trim every three or four weeks, or when nails click on the floor. Take thin slivers, and stop before the pink quick, or at a dark dot in the center of a black nail. If you nick it, press on styptic powder or cornstarch. For a worried dog, pair the sight of the clippers with treats, then do one nail a day.',
     notes: { puppy: 'Handle {name}’s paws daily now, and trims will be easy for life.' },
   },
   teeth: {
     title: 'Teeth and bad breath',
     words:
-      'teeth, tooth, dental, bad breath, tartar, plaque, toothpaste, toothbrush, brush teeth, gums',
+      'teeth, baby teeth, tooth, dental, breath, bad breath, tartar, plaque, toothpaste, toothbrush, brush teeth, gums',
     answer:
       'Brush daily with a dog toothpaste, never a human one. Begin by letting your dog lick it from a finger, and build up to the outer sides of the teeth. Chews with the VOHC seal help but do not replace brushing. Bad breath, red gums, or a loose or broken tooth needs a vet.',
     notes: {

@@ -39,7 +39,7 @@ export const prevention: Chapter = {
   neutering: {
     title: 'Spaying and neutering',
     words:
-      'spay, neuter, castrate, fixed, snip, desex, sterilise, intact, cone, stitches, surgery recovery',
+      'spay, neuter, castrate, get fixed, got fixed, being fixed, snip, desex, sterilise, intact, cone, stitches, surgery recovery',
     answer:
       'Neutering prevents litters, womb infections and testicular cancer. It can reduce roaming and marking, but does not change character or cure fear. The best age depends on size and sex, so plan it with your vet. Afterwards allow 10 to 14 days of leash walks, stop any licking, and call if the wound swells, opens or oozes. Most dogs then need a little less food.',
     notes: {
@@ -56,11 +56,10 @@ export const prevention: Chapter = {
   },
   pregnancy: {
     title: 'Pregnancy and litters',
-    words:
-      'pregnant, mated, mating, breed from, litter, whelping, gestation, stud',
+    words: 'pregnant, mated, mating, breed from, litter, whelping, gestation, stud',
     answer:
-      'Pregnancy lasts about 63 days, and a scan can confirm it from about day 25. Call your vet promptly after an unplanned mating, as there are options. Before breeding on purpose, have both dogs tested for their breed’s inherited problems. In labour, 30 minutes of hard pushing with no puppy, or over two hours between puppies, needs a vet at once.',
-    notes: { flatFaced: 'Flat-faced dogs like {name} often need a caesarean.' },
+      'Pregnancy lasts about 63 days, and a scan can confirm it from about day 25. Call your vet promptly after an unplanned mating, as there are options. Before breeding on purpose, have both dogs tested for their breed’s inherited problems. In labor, 30 minutes of hard pushing with no puppy, or over two hours between puppies, needs a vet at once.',
+    notes: { flatFaced: 'Flat-faced dogs like {name} often need a C-section.' },
   },
   checkups: {
     title: 'Check-ups, costs and insurance',
@@ -119,6 +118,6 @@ export const prevention: Chapter = {
     words:
       'euthanasia, put down, put to sleep, quality of life, goodbye, grief, passed away, died, hospice',
     answer:
-      'I’m sorry you are facing this. It can help to mark good and bad days on a calendar, and to ask whether your dog can still eat, rest without pain, move about and enjoy favourite things. Your vet can talk through comfort care and what happens at the end, often at home. Grief for a dog is real, and pet-loss support lines are there for it.',
+      'I’m sorry you are facing this. It can help to mark good and bad days on a calendar, and to ask whether your dog can still eat, rest without pain, move about and enjoy favorite things. Your vet can talk through comfort care and what happens at the end, often at home. Grief for a dog is real, and pet-loss support lines are there for it.',
   },
 }

@@ -15,7 +15,7 @@ export const symptoms: Chapter = {
   diarrhoea: {
     title: 'Diarrhea',
     words:
-      'diarrhea, diarrhoea, the runs, runny poop, loose stool, soft poop, watery, mucus, upset tummy, bland diet',
+      'diarrhea, diarrhoea, the runs, runny poop, loose stool, soft poop, sloppy, mushy, watery, mucus, upset tummy, bland diet',
     answer:
       'Mild diarrhea in a lively adult often clears in two days. Keep water available, stop treats, and give small meals of plain chicken and rice or a stomach diet from your vet. Call the vet if it lasts longer, and at once if it is bloody or black, or comes with vomiting or weakness.',
     notes: { puppy: CALL_EARLY },
@@ -68,7 +68,7 @@ export const symptoms: Chapter = {
   joints: {
     title: 'Stiff joints and arthritis',
     words:
-      'arthritis, stiff, joints, hips, dysplasia, glucosamine, stairs, slowing down, mobility, ramp',
+      'arthritis, stiff, joints, hips, dysplasia, glucosamine, stairs, slowing down, slow to get, getting up, mobility, ramp',
     answer:
       'Stiffness after rest and avoiding stairs or jumps usually mean pain, which your vet can treat. Keeping your dog lean helps most. Give steady, short walks rather than weekend bursts, and add rugs, a ramp and a padded bed. Fish oil has some evidence behind it, and glucosamine has little.',
     notes: {
@@ -82,7 +82,7 @@ export const symptoms: Chapter = {
     title: 'Lumps and bumps',
     words: 'lump, bump, growth, mass, wart, cyst, tumor, tumour, cancer, skin tag, lipoma',
     answer:
-      'Many lumps are harmless, but nobody can tell by look or feel. Photograph it beside a coin and book a vet visit, where a quick needle sample often gives the answer. Go sooner if it grows, changes colour, bleeds or bothers your dog.',
+      'Many lumps are harmless, but nobody can tell by look or feel. Photograph it beside a coin and book a vet visit, where a quick needle sample often gives the answer. Go sooner if it grows, changes color, bleeds or bothers your dog.',
     notes: { senior: 'Lumps are more common at {name}’s age, so feel all over once a month.' },
   },
   cough: {

@@ -4,9 +4,9 @@ export const training: Chapter = {
   'first-cues': {
     title: 'Starting training: name, sit and down',
     words:
-      'train, teach, sit, lie down, commands, cues, obedience, basics, clicker, tricks, roll over, stubborn, rewards',
+      'train, teach, sit, lie down, commands, cues, obedience, basics, clicker, tricks, roll over, play dead, shake paw, stubborn, rewards',
     answer:
-      'Start with your dog’s name, then sit, down and coming when called. For sit, lift a treat slowly back over the nose, say “yes” as the bottom lands, and reward. For down, lower it between the paws. Add the word once the move is easy. Tricks work the same way, in small steps. Practise for a few minutes several times a day, and make it easier if your dog fails twice.',
+      'Start with your dog’s name, then sit, down and coming when called. For sit, lift a treat slowly back over the nose, say “yes” as the bottom lands, and reward. For down, lower it between the paws. Add the word once the move is easy. Tricks work the same way, in small steps. Practice for a few minutes several times a day, and make it easier if your dog fails twice.',
     notes: {
       puppy: 'Two minutes at a time is plenty for {name}.',
       adolescent: 'Teenage dogs like {name} seem to forget things. Go back a step, and it returns.',
@@ -23,7 +23,7 @@ export const training: Chapter = {
     title: 'Coming when called',
     words: 'recall, come, come back, call, ignores me, runs off, off leash, long line, whistle',
     answer:
-      'Choose a fresh word, say it once indoors, and pay with something wonderful every time. Then practise outside on a long line clipped to a harness, adding distractions slowly. Often call, reward and let your dog go again, so that coming does not end the fun. Never scold a dog who comes late. Stay in fenced places until it is reliable.',
+      'Choose a fresh word, say it once indoors, and pay with something wonderful every time. Then practice outside on a long line clipped to a harness, adding distractions slowly. Often call, reward and let your dog go again, so that coming does not end the fun. Never scold a dog who comes late. Stay in fenced places until it is reliable.',
     notes: {
       adolescent: 'Recall often dips at {name}’s age, so go back to the long line for a while.',
       hunter:
@@ -78,7 +78,7 @@ export const training: Chapter = {
   },
   mouthing: {
     title: 'Puppy biting',
-    words: 'puppy biting, nip, mouthing, teething, play biting, hands, ankles',
+    words: 'puppy biting, biting, nip, mouthing, teething, play biting, hands, ankles',
     answer:
       'Mouthing is normal and fades by six or seven months. Keep a long toy at hand and offer it before teeth reach skin. If they do, calmly stop the game for a few seconds. Wild biting usually means a puppy needs a nap. Chilled rubber toys soothe teething. Never hold the mouth shut or smack.',
     notes: {
@@ -97,7 +97,7 @@ export const training: Chapter = {
   trainers: {
     title: 'Trainers and training methods',
     words:
-      'trainer, class, behaviorist, punish, discipline, shock collar, e collar, prong, dominance, alpha',
+      'trainer, class, behaviorist, punish, discipline, shock collar, e collar, choke chain, prong, dominance, alpha',
     answer:
       'Look for a certified trainer who uses rewards and lets you watch a class. Shock collars, prong collars and “dominance” methods raise the risk of fear and aggression, and work no better. For biting or panic, ask your vet for a behaviorist. You can book a verified trainer in the Services tab.',
   },
