@@ -6,6 +6,7 @@ import { fileStatus, uploadPhoto } from '../support/media'
 import { through } from '../support/nodes'
 import { walker } from '../support/parks'
 import { hasPostgres } from '../support/postgres'
+import { reportDog } from '../support/rescue'
 import { startTestServer } from '../support/server'
 
 describe.runIf(hasPostgres)('two nodes on one PostgreSQL and one media folder', async () => {
@@ -80,6 +81,16 @@ describe.runIf(hasPostgres)('two nodes on one PostgreSQL and one media folder', 
     const avatarUrl = await uploadPhoto(a, sam)
     await through(b, sam).call('updateMe', { body: { avatarUrl } })
     expect(await fileStatus(b, avatarUrl)).toBe(200)
+  })
+
+  it('sends one lost-dog alert when both work the queue', async () => {
+    const [poster, neighbour] = [await a.signUp(), await a.signUp()]
+    const socket = await through(b, neighbour).connect()
+    const { id } = await reportDog(a, poster)
+    await Promise.all([a.sweep(), b.sweep()])
+    expect((await socket.next('notification')).notification).toMatchObject({ reportId: id })
+    expect((await neighbour.call('listNotifications')).items).toHaveLength(1)
+    expect(socket.all('notification')).toHaveLength(1)
   })
 
   it('expires a check-in once when both sweep at the same moment', async () => {
