@@ -9,13 +9,11 @@ test('a silently dead connection is noticed within 35 s, and the screen is put r
   allowedErrors.push(/status of 404/)
   const [sam, kim] = await Promise.all([server.signUp('Sam'), server.signUp('Kim')])
   const page = await phone(sam, '/health')
-  const wires: { dead: boolean }[] = []
+  let dead = false
+  let connections = 0
   await page.routeWebSocket('**/ws', (near) => {
-    const wire = { dead: false }
-    wires.push(wire)
-    near.connectToServer().onMessage((frame) => {
-      if (!wire.dead) near.send(frame)
-    })
+    connections += 1
+    near.connectToServer().onMessage((frame) => dead || near.send(frame))
   })
   await page.clock.install()
   await page.goto(`/app/people/${kim.id}`)
@@ -24,10 +22,15 @@ test('a silently dead connection is noticed within 35 s, and the screen is put r
   await kim.call('block', { params })
   await expect(page.getByText('Not available')).toBeVisible()
 
-  for (const wire of wires) wire.dead = true
+  dead = true
   await kim.call('unblock', { params })
   await page.clock.fastForward(35 * SECOND)
+  await expect.poll(() => connections).toBeGreaterThan(1)
+  await page.clock.fastForward(10 * SECOND)
+  await expect(page.getByText('data may be stale')).toBeVisible()
 
-  await expect.poll(() => wires.length).toBe(2)
+  dead = false
+  await page.clock.fastForward(15 * SECOND)
   await expect(page.getByText('0 followers')).toBeVisible()
+  await expect(page.getByText('data may be stale')).toBeHidden()
 })

@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
 import WifiOff from 'lucide-react-native/icons/wifi-off'
 import X from 'lucide-react-native/icons/x'
 import { View } from 'react-native'
+import { useServerUnreachable } from '@/hooks/use-socket'
 import { useOnline } from '@/services/online'
 import { radius, space, themedStyles } from '@/theme'
 import { Button, type ButtonProps } from './Button'
@@ -65,7 +66,10 @@ export function Banner({ text, icon = WifiOff }: Pick<Props, 'text' | 'icon'>) {
 }
 
 export function OfflineBanner({ text = 'Offline · data may be stale' }: { text?: string }) {
-  return useOnline() ? null : <Banner text={text} />
+  const online = useOnline()
+  const unreachable = useServerUnreachable()
+  if (!online) return <Banner text={text} />
+  return unreachable ? <Banner text="No answer from the server · data may be stale" /> : null
 }
 
 const useStyles = themedStyles((colors) => ({
