@@ -2,6 +2,7 @@ import { and, eq, gt, like, lte } from 'drizzle-orm'
 import { DAY } from '@romp/shared'
 import { transact, type Context } from '../../context'
 import { users } from '../../db/schema/accounts'
+import { dogs } from '../../db/schema/dogs'
 import { rateCounters } from '../../db/schema/limits'
 import { forgetAdminTarget } from '../admin/log'
 import { forgetPerson, hasUnsettledMoney } from '../bookings/leaving'
@@ -27,6 +28,8 @@ function purgeAccount(ctx: Context, userId: string): Promise<void> {
     await forgetAdminTarget(ctx, userId)
     await releaseAllMediaOf(ctx, userId)
     await ctx.db.delete(rateCounters).where(like(rateCounters.key, `%${userId}%`))
+    // Left to the cascade, a booking would lose its owner while it still named their deleted dog.
+    await ctx.db.delete(dogs).where(eq(dogs.ownerId, userId))
     await ctx.db.delete(users).where(named)
   })
 }
