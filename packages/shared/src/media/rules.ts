@@ -4,6 +4,9 @@ export const MAX_PHOTO_BYTES = 10 * MEGABYTE
 export const MAX_VIDEO_BYTES = 100 * MEGABYTE
 export const MAX_VIDEO_SECONDS = 60
 
+/** A thumbnail's longer side, in pixels. */
+export const THUMB_EDGE = 640
+
 export type MediaType = 'photo' | 'video'
 
 export const MAX_MEDIA_BYTES: Record<MediaType, number> = {

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import sharp, { type Sharp } from 'sharp'
 import { z } from 'zod'
-import { SECOND } from '@romp/shared'
+import { SECOND, THUMB_EDGE } from '@romp/shared'
 import { Refusal } from '../../errors'
 import { startWorker } from '../../runtime/workers'
 import { damaged, type Prepared } from './prepared'
@@ -11,7 +11,6 @@ import { damaged, type Prepared } from './prepared'
 /** Just above a 64-megapixel camera. A small file can claim a size that would fill the memory. */
 const MAX_PHOTO_PIXELS = 65_000_000
 const FULL_EDGE = 2048
-const THUMB_EDGE = 640
 const HEIC_TIMEOUT_MS = 60 * SECOND
 
 // Each file is read once, and a cached one would stay open after it is deleted.

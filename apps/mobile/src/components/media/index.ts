@@ -1,0 +1,6 @@
+export { PhotoField } from './PhotoField'
+export { PhotosField } from './PhotosField'
+export { PhotoViewer } from './PhotoViewer'
+export { PickedPicture } from './PickedPicture'
+export { ProgressBar } from './ProgressBar'
+export { usePhotoPicker } from './use-photo-picker'
