@@ -1,4 +1,4 @@
-import { mkdir, mkdtemp, open, readdir, rename, rm, stat } from 'node:fs/promises'
+import { copyFile, mkdir, mkdtemp, open, readdir, rename, rm, stat } from 'node:fs/promises'
 import path from 'node:path'
 import type { Response } from 'express'
 import { DAY } from '@romp/shared'
@@ -10,6 +10,8 @@ export interface Storage {
   put(name: string, scratchFile: string): Promise<void>
   /** Answers a request with the file, honouring ranges and conditions. */
   send(name: string, response: Response, headers: Record<string, string>): Promise<void>
+  /** Copies a stored file into a scratch folder. */
+  get(name: string, scratchFile: string): Promise<void>
   /** A missing file is no error. */
   remove(name: string): Promise<void>
 }
@@ -39,6 +41,7 @@ function diskStorage(root: string): Storage {
           else resolve()
         })
       }),
+    get: (name, scratchFile) => copyFile(path.join(folderOf(name), name), scratchFile),
     remove: (name) => rm(path.join(folderOf(name), name), { force: true }),
   }
 }

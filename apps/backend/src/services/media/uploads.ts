@@ -1,13 +1,13 @@
 import { copyFile, writeFile } from 'node:fs/promises'
 import path from 'node:path'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
 import pLimit from 'p-limit'
 import { DAY, MAX_VIDEO_BYTES, type MediaItem } from '@romp/shared'
 import type { Context } from '../../context'
 import { only } from '../../db/rows'
 import { uploads } from '../../db/schema/media'
-import { Refusal } from '../../errors'
-import { fileName, mediaItemOf, thumbName } from './names'
+import { found, notFound, Refusal } from '../../errors'
+import { fileName, mediaItemOf, thumbName, uploadIdOf } from './names'
 import { preparePhoto } from './photo'
 import { requireWithinLimits, typeOf, type Prepared } from './prepared'
 import { signedUrl } from './signing'
@@ -86,6 +86,19 @@ export function storeUpload(
   return withScratch(ctx, async (folder) => {
     const file = path.join(folder, 'file')
     await (typeof source === 'string' ? copyFile(source, file) : writeFile(file, source))
+    return storeIncoming(ctx, ownerId, { folder, file })
+  })
+}
+
+/** A new, unattached upload of one of the owner's files, so that a second record can hold it. */
+export async function copyUpload(ctx: Context, ownerId: string, url: string): Promise<MediaItem> {
+  const id = uploadIdOf(url)
+  if (!id) throw notFound('photo')
+  const mine = and(eq(uploads.id, id), eq(uploads.ownerId, ownerId), ne(uploads.state, 'released'))
+  const original = found(await ctx.db.select().from(uploads).where(mine), 'photo')
+  return withScratch(ctx, async (folder) => {
+    const file = path.join(folder, 'file')
+    await storageOf(ctx).get(fileName(original), file)
     return storeIncoming(ctx, ownerId, { folder, file })
   })
 }
