@@ -89,7 +89,7 @@ describe.runIf(hasPostgres)('two nodes on one PostgreSQL and one media folder', 
     const { id } = await reportDog(a, poster)
     await Promise.all([a.sweep(), b.sweep()])
     expect((await socket.next('notification')).notification).toMatchObject({ reportId: id })
-    expect((await neighbour.call('listNotifications')).items).toHaveLength(1)
+    expect((await neighbour.call('listNotifications', { query: {} })).items).toHaveLength(1)
     expect(socket.all('notification')).toHaveLength(1)
   })
 
