@@ -22,15 +22,16 @@ test('a silently dead connection is noticed within 35 s, and the screen is put r
   await kim.call('block', { params })
   await expect(page.getByText('Not available')).toBeVisible()
 
+  const stale = page.getByRole('status').getByText('data may be stale')
   dead = true
   await kim.call('unblock', { params })
   await page.clock.fastForward(35 * SECOND)
   await expect.poll(() => connections).toBeGreaterThan(1)
   await page.clock.fastForward(10 * SECOND)
-  await expect(page.getByText('data may be stale')).toBeVisible()
+  await expect(stale).toBeVisible()
 
   dead = false
   await page.clock.fastForward(15 * SECOND)
   await expect(page.getByText('0 followers')).toBeVisible()
-  await expect(page.getByText('data may be stale')).toBeHidden()
+  await expect(stale).toBeHidden()
 })
