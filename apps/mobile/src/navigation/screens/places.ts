@@ -1,10 +1,11 @@
+import { PlaceDetailScreen } from '@/screens/PlaceDetailScreen'
 import type { ScreenTable } from '../types'
-import { UnbuiltScreen } from '../UnbuiltScreen'
+
 
 export type PlaceParams = {
   PlaceDetail: { placeId: string }
 }
 
 export const placeScreens: ScreenTable<keyof PlaceParams> = {
-  PlaceDetail: { component: UnbuiltScreen, title: 'Place', path: 'places/:placeId' },
+  PlaceDetail: { component: PlaceDetailScreen, title: 'Place', path: 'places/:placeId' },
 }

@@ -14,6 +14,9 @@ const OTHER_FORMATS: [RegExp, string][] = [
   [/^53514c697465/, 'a GeoPackage'],
 ]
 
+/** A title above a CSV header may start with a bracket too. */
+const STARTS_AS_JSON = /^\s*(\{|\[\s*[[\]{"])/
+
 function decoderFor(encoding: string) {
   try {
     return new TextDecoder(encoding, { fatal: true })
@@ -52,5 +55,5 @@ export function readTable(bytes: Uint8Array, options: ImportOptions): Table {
   const first = /\S/.exec(text)?.[0]
   if (!first) throw new FileRefused('The file is empty.')
   if (first === '<') throw new FileRefused(`The file is XML or a web page. ${FORMATS}`)
-  return first === '{' || first === '[' ? readJson(text, options) : readDelimited(text, options)
+  return STARTS_AS_JSON.test(text) ? readJson(text, options) : readDelimited(text, options)
 }
