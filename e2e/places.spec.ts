@@ -1,7 +1,10 @@
 import { readHours } from '@romp/backend/services/places/hours'
 import { expect, expectAccessible, test } from './support/fixtures'
 
-test("a vet's page says whether it is open, and stays readable offline", async ({ server, phone }) => {
+test("a vet's page says whether it is open, and stays readable offline", async ({
+  server,
+  phone,
+}) => {
   server.clock.set('2027-03-01T15:00:00Z')
   const vet = await server.addPlace({
     kind: 'vet',

@@ -14,9 +14,9 @@ import { planOf } from './support'
 /** Publishers' own files, which their licences keep out of this repository. */
 const DATA = path.join(shipped.root, '../shared/data')
 
-  const server = await serverForFile()
-  const sam = await server.signUp()
-  beforeEach(async () => void (await server.ctx.db.delete(places)))
+const server = await serverForFile()
+const sam = await server.signUp()
+beforeEach(async () => void (await server.ctx.db.delete(places)))
 
 test('parks from a file that names no city are found by the city given', async () => {
   const file = 'name,lat,lng\nPier Run,40.764,-74.002\nHill Run,40.87,-73.93'

@@ -1,7 +1,6 @@
 import { PlaceDetailScreen } from '@/screens/PlaceDetailScreen'
 import type { ScreenTable } from '../types'
 
-
 export type PlaceParams = {
   PlaceDetail: { placeId: string }
 }
