@@ -13,8 +13,6 @@ const slotTime = z.iso
 
 export const slotInput = z.object({ start: slotTime, end: slotTime })
 
-export const bookingNotes = text(1000)
-
 export const bookingInput = slotInput.extend({
   clientId,
   providerId: id,
@@ -22,7 +20,7 @@ export const bookingInput = slotInput.extend({
   service: bookingService,
   /** Which package, when the provider has several. */
   sessions: packageSessions.nullish(),
-  notes: bookingNotes.default(''),
+  notes: text(1000).default(''),
   /** The total that the owner was shown. It sets no price: if that has changed, nothing is booked. */
   shownCents: cents.optional(),
 })
