@@ -45,7 +45,10 @@ test('acceptance check 9: Late cancellation', async ({ server, phone }) => {
   expect(await ledgerOf(server, booking)).toMatchObject({ charge: 4000, refund: 2000, fee: 300 })
 })
 
-test('a night across each clock change is one night on a phone in Tokyo', async ({ server, phone }) => {
+test('a night across each clock change is one night on a phone in Tokyo', async ({
+  server,
+  phone,
+}) => {
   server.clock.set('2027-03-01T15:00:00Z')
   const { owner, provider } = await bookingPair(server)
   const path = `/app/providers/${provider.id}/book?offer=boarding`

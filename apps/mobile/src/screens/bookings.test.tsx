@@ -10,18 +10,56 @@ import { ProviderEditorScreen } from './ProviderEditorScreen'
 const pat = { id: idOf(2), displayName: 'Pat', avatarUrl: null }
 
 const sitter: Provider = {
-  userId: pat.id, user: pat, kind: 'sitter', services: ['walk'], rates: { walk: 4000 }, packages: [],
-  specialties: [], about: '', radiusKm: 10, verified: true, ratingAvg: 0, reviewCount: 0,
+  userId: pat.id,
+  user: pat,
+  kind: 'sitter',
+  services: ['walk'],
+  rates: { walk: 4000 },
+  packages: [],
+  specialties: [],
+  about: '',
+  radiusKm: 10,
+  verified: true,
+  ratingAvg: 0,
+  reviewCount: 0,
   timeZone: 'America/New_York',
 }
 
 const paid: Booking = {
-  id: idOf(50), ownerId: idOf(1), providerId: pat.id, dogId: idOf(100), owner: null, provider: pat,
-  dogName: 'Biscuit', notes: '', service: 'walk', start: '2027-03-02T15:00:00.000Z', end: '2027-03-02T16:00:00.000Z',
-  timeZone: 'America/New_York', nights: null, sessions: null, slots: [], priority: false, state: 'paid',
-  endedBy: null, dueAt: null, amountCents: 4000, feeCents: 600, funds: 'charged', paymentRef: 'ref',
-  chargedCents: 4000, refundCents: 0, keptFeeCents: 600, providerCents: 3400, refundedAt: null, paidOutAt: null,
-  dispute: null, review: null, actions: ['cancel'], cancelRefundCents: 4000, createdAt: NOW,
+  id: idOf(50),
+  ownerId: idOf(1),
+  providerId: pat.id,
+  dogId: idOf(100),
+  owner: null,
+  provider: pat,
+  dogName: 'Biscuit',
+  notes: '',
+  service: 'walk',
+  start: '2027-03-02T15:00:00.000Z',
+  end: '2027-03-02T16:00:00.000Z',
+  timeZone: 'America/New_York',
+  nights: null,
+  sessions: null,
+  slots: [],
+  priority: false,
+  state: 'paid',
+  endedBy: null,
+  dueAt: null,
+  amountCents: 4000,
+  feeCents: 600,
+  funds: 'charged',
+  paymentRef: 'ref',
+  chargedCents: 4000,
+  refundCents: 0,
+  keptFeeCents: 600,
+  providerCents: 3400,
+  refundedAt: null,
+  paidOutAt: null,
+  dispute: null,
+  review: null,
+  actions: ['cancel'],
+  cancelRefundCents: 4000,
+  createdAt: NOW,
 }
 
 const press = async (name: string) => fireEvent.press(await screen.findByRole('button', { name }))
@@ -32,7 +70,14 @@ test('paying is refused offline, and a retry after a failure is the same request
     answers: {
       getProvider: sitter,
       listMyDogs: listOf(aDog()),
-      quoteBooking: { amountCents: 4000, feeCents: 600, providerCents: 3400, nights: null, isTaken: false, isSoon: false },
+      quoteBooking: {
+        amountCents: 4000,
+        feeCents: 600,
+        providerCents: 3400,
+        nights: null,
+        isTaken: false,
+        isSoon: false,
+      },
       requestBooking: () => {
         throw new ApiError('unavailable', 'Your payment is slow to confirm')
       },
@@ -52,7 +97,12 @@ test('paying is refused offline, and a retry after a failure is the same request
   await waitFor(() => expect(opened).toMatchObject([{ name: 'BookingStatus' }]))
   const [first, second] = server.callsTo('requestBooking')
   expect(first).toMatchObject({
-    body: { start: '2027-03-02T10:00', end: '2027-03-02T11:00', dogId: idOf(100), shownCents: 4000 },
+    body: {
+      start: '2027-03-02T10:00',
+      end: '2027-03-02T11:00',
+      dogId: idOf(100),
+      shownCents: 4000,
+    },
   })
   expect(second?.body).toEqual(first?.body)
 })
@@ -60,7 +110,10 @@ test('paying is refused offline, and a retry after a failure is the same request
 test('cancelling shows the refund as it is now, not as it was cached', async () => {
   const { server } = await renderScreen(BookingStatusScreen, {
     params: { bookingId: paid.id },
-    answers: { getBooking: paid, cancelBooking: { ...paid, state: 'cancelled', endedBy: 'owner', actions: [] } },
+    answers: {
+      getBooking: paid,
+      cancelBooking: { ...paid, state: 'cancelled', endedBy: 'owner', actions: [] },
+    },
   })
   await screen.findByText(/Tue, Mar 2, 10:00\sAM – 11:00\sAM/)
   server.answer({ getBooking: { ...paid, cancelRefundCents: 2000 } })
@@ -73,7 +126,12 @@ test('cancelling shows the refund as it is now, not as it was cached', async () 
 
 test('the editor reads typed dollars to the cent, and shows a bad price beside its field', async () => {
   const saved: ProviderApplication = {
-    ...sitter, verification: 'verified', rejectionReason: null, verificationChangedAt: NOW, documents: [], payoutAccountId: null,
+    ...sitter,
+    verification: 'verified',
+    rejectionReason: null,
+    verificationChangedAt: NOW,
+    documents: [],
+    payoutAccountId: null,
   }
   const { server } = await renderScreen(ProviderEditorScreen, {
     answers: { getMyProvider: { profile: saved }, saveMyProvider: saved },
