@@ -1,5 +1,5 @@
 import { bookingInput, isStay, type Dog, type Provider } from '@romp/shared'
-import { useState } from 'react'
+import { useEffect, useState } from 'react'
 import { useWatch } from 'react-hook-form'
 import { v4 as uuid } from 'uuid'
 import { z } from 'zod'
@@ -9,6 +9,7 @@ import { changeBooking, requireConnection, useQuote } from '@/hooks/api/bookings
 import { useAppNavigation } from '@/navigation'
 import { ApiError, hasCode } from '@/services/api-error'
 import { request } from '@/services/http'
+import { suppressBanners } from '@/services/push'
 import { dateIn, SLOT_MISSING, slotAfter, wallClockOf } from './times'
 
 const typedFields = z.object({
@@ -44,6 +45,10 @@ export function useBookingForm(provider: Provider, offer: Offer, dogs: Dog[]) {
     navigation.replace('BookingStatus', { bookingId: id })
   })
   const release = useDiscardGuard(!!useWatch({ control: form.control, name: 'notes' }))
+  useEffect(() => {
+    // The request's own notice arrives just before the screen that says the same.
+    if (form.busy) return suppressBanners(({ kind }) => kind === 'booking')
+  }, [form.busy])
 
   const refusal = hasCode(quote.error, 'invalid_input') ? quote.error.message : undefined
   return { form, slot, setSlot, slotError: times ? refusal : SLOT_MISSING, quote, price }

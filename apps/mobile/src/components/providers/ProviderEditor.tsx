@@ -15,6 +15,7 @@ import {
   optionsOf,
   Screen,
   Stack,
+  Text,
   toast,
   useDiscardGuard,
   useSchemaForm,
@@ -46,9 +47,16 @@ export function ProviderEditor({ profile }: { profile: ProviderApplication | nul
   const isVerified = profile?.verified && profile.kind === kind
   const label = !isVerified && documents.length > 0 ? 'Save and apply' : 'Save'
 
+  const hasFieldErrors = Object.keys(form.formState.errors).some((name) => name !== 'root')
+
   const footer = (
     <Stack gap="sm">
       <FormError control={control} />
+      {hasFieldErrors && (
+        <Text variant="small" color="danger" center>
+          Something above needs fixing.
+        </Text>
+      )}
       <Button label={label} busy={form.busy} disabled={isUploading} onPress={form.submit} />
     </Stack>
   )
