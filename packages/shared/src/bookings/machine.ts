@@ -4,7 +4,7 @@ import { shareOf } from './money'
 import type { TimeSlot } from './price'
 
 export const ANSWER_WINDOW_HOURS = 48
-export const PAY_WINDOW_HOURS = 24
+const PAY_WINDOW_HOURS = 24
 export const FREE_CANCELLATION_HOURS = 24
 export const DISPUTE_WINDOW_HOURS = 48
 /** Sessions that are not scheduled this long after a package's first are refunded. */
@@ -67,10 +67,7 @@ const DISPUTE: Transition = {
 }
 
 /** Every way that a booking's state can change. */
-export const BOOKING_TRANSITIONS: Record<
-  BookingState,
-  Partial<Record<BookingEvent, Transition>>
-> = {
+const BOOKING_TRANSITIONS: Record<BookingState, Partial<Record<BookingEvent, Transition>>> = {
   requested: {
     accept: { to: 'accepted', by: ['provider'] },
     decline: { to: 'declined', by: ['provider'] },

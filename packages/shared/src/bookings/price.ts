@@ -3,9 +3,9 @@ import { differenceInCalendarDays, parseISO } from 'date-fns'
 import { DAY, HOUR } from '../time'
 import { isStay, type BookingService } from './services'
 
-export const MAX_STAY_NIGHTS = 60
-export const MAX_VISIT_HOURS = 12
-export const MAX_DAYS_AHEAD = 365
+const MAX_STAY_NIGHTS = 60
+const MAX_VISIT_HOURS = 12
+const MAX_DAYS_AHEAD = 365
 
 export interface TimeSlot {
   start: Date

@@ -5,11 +5,11 @@ import { person } from '../people'
 import { formatCents } from './money'
 import { bookingService, providerKind, SERVICES_OF_KIND } from './services'
 
-export const MAX_PRICE_CENTS = 1_000_000
+const MAX_PRICE_CENTS = 1_000_000
 export const MAX_SERVICE_RADIUS_KM = 100
 export const MAX_PACKAGES = 5
-export const MAX_PACKAGE_SESSIONS = 30
-export const MAX_SPECIALTIES = 12
+const MAX_PACKAGE_SESSIONS = 30
+const MAX_SPECIALTIES = 12
 export const MAX_PROVIDER_DOCUMENTS = 6
 
 const PRICE_RANGE = `Enter a price from $0.01 to ${formatCents(MAX_PRICE_CENTS)}`
@@ -112,4 +112,3 @@ export type VerificationStatus = z.output<typeof verificationStatus>
 export type Provider = z.output<typeof provider>
 export type NearbyProvider = z.output<typeof nearbyProvider>
 export type ProviderApplication = z.output<typeof providerApplication>
-export type ProviderReview = z.output<typeof providerReview>

@@ -42,7 +42,7 @@ export const reviewInput = z.object({
 })
 
 export const disputeInput = z.object({ reason: requiredText(2000, 'Say what went wrong') })
-export const disputeOutcome = z.enum(['full', 'partial', 'none'])
+const disputeOutcome = z.enum(['full', 'partial', 'none'])
 export const disputeStatus = z.enum(['open', 'resolved'])
 
 export const resolutionInput = z.object({
@@ -59,16 +59,9 @@ export const rejectionInput = z.object({ reason: requiredText(500, 'Say what the
  * Where the owner's money is. `capturing` waits for the payment service's answer, and `unpaid`
  * means that it refused.
  */
-export const bookingFunds = z.enum([
-  'authorizing',
-  'held',
-  'capturing',
-  'unpaid',
-  'charged',
-  'released',
-])
+const bookingFunds = z.enum(['authorizing', 'held', 'capturing', 'unpaid', 'charged', 'released'])
 
-export const bookingAction = z.enum([
+const bookingAction = z.enum([
   'accept',
   'decline',
   'pay',
@@ -154,6 +147,4 @@ export type BookingGroup = z.output<typeof bookingGroup>
 export type BookingQuote = z.output<typeof bookingQuote>
 export type DisputeOutcome = z.output<typeof disputeOutcome>
 export type DisputeStatus = z.output<typeof disputeStatus>
-export type DisputedBooking = z.output<typeof disputedBooking>
 export type EarningStatus = z.output<typeof earningStatus>
-export type Earning = z.output<typeof earning>
