@@ -1,1 +1,5 @@
+export * from './contact-details'
 export * from './contract'
+export * from './events'
+export * from './presence'
+export * from './schemas'

@@ -1,5 +1,6 @@
 import type { ReportTarget } from '@romp/shared'
 import type { Context } from '../../context'
+import { quoteMessage } from '../chat/reading'
 import { getDogProfile, getUserProfile } from '../people/profiles'
 
 export interface Evidence {
@@ -20,4 +21,5 @@ export const evidenceOf: Partial<Record<ReportTarget['targetType'], Reader>> = {
     const { owner, name, breed, photoUrl } = await getDogProfile(ctx, viewerId, id)
     return { authorId: owner.id, excerpt: `${name}, ${breed}`, photoUrl }
   },
+  message: quoteMessage,
 }
