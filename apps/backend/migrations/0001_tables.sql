@@ -136,6 +136,41 @@ CREATE TABLE "reviews" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"thread_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"seq" integer NOT NULL,
+	"version" integer NOT NULL,
+	"body" text,
+	"photo_url" text,
+	"flagged_contact" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"edited_at" timestamp (3) with time zone,
+	"deleted_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
+CREATE TABLE "thread_members" (
+	"thread_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"peer_id" uuid NOT NULL,
+	"read_seq" integer DEFAULT 0 NOT NULL,
+	"unread_count" integer DEFAULT 0 NOT NULL,
+	"listed_at" timestamp (3) with time zone,
+	CONSTRAINT "thread_members_pkey" PRIMARY KEY("thread_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "threads" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"low_id" uuid NOT NULL,
+	"high_id" uuid NOT NULL,
+	"last_seq" integer DEFAULT 0 NOT NULL,
+	"version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "threads_pair_check" CHECK (low_id < high_id)
+);
+--> statement-breakpoint
 CREATE TABLE "dogs" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"owner_id" uuid NOT NULL,
@@ -379,6 +414,11 @@ ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_booking_id_bookings_
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_booking_id_bookings_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."bookings"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_provider_id_users_id_fk" FOREIGN KEY ("provider_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_id_users_id_fk" FOREIGN KEY ("sender_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "thread_members" ADD CONSTRAINT "thread_members_thread_id_threads_id_fk" FOREIGN KEY ("thread_id") REFERENCES "public"."threads"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_low_id_users_id_fk" FOREIGN KEY ("low_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "threads" ADD CONSTRAINT "threads_high_id_users_id_fk" FOREIGN KEY ("high_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "dogs" ADD CONSTRAINT "dogs_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "uploads" ADD CONSTRAINT "uploads_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -423,6 +463,12 @@ CREATE INDEX "bookings_payment_due_index" ON "bookings" USING btree ("payment_du
 CREATE INDEX "bookings_dispute_index" ON "bookings" USING btree ("disputed_at","id") WHERE disputed_at is not null;--> statement-breakpoint
 CREATE INDEX "reviews_provider_index" ON "reviews" USING btree ("provider_id","created_at","booking_id");--> statement-breakpoint
 CREATE INDEX "reviews_author_index" ON "reviews" USING btree ("author_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_seq_index" ON "messages" USING btree ("thread_id","seq");--> statement-breakpoint
+CREATE UNIQUE INDEX "messages_client_index" ON "messages" USING btree ("sender_id","client_id");--> statement-breakpoint
+CREATE INDEX "messages_deleted_photo_index" ON "messages" USING btree ("id") WHERE deleted_at is not null and photo_url is not null;--> statement-breakpoint
+CREATE INDEX "thread_members_inbox_index" ON "thread_members" USING btree ("user_id","listed_at","thread_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "threads_pair_index" ON "threads" USING btree ("low_id","high_id");--> statement-breakpoint
+CREATE INDEX "threads_high_index" ON "threads" USING btree ("high_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "dogs_owner_client_index" ON "dogs" USING btree ("owner_id","client_id");--> statement-breakpoint
 CREATE INDEX "dogs_name_index" ON "dogs" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "dogs_breed_index" ON "dogs" USING gin ("breed" gin_trgm_ops);--> statement-breakpoint
