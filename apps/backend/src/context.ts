@@ -41,9 +41,7 @@ export async function transact<Result>(
 ): Promise<Result> {
   if (ctx.onCommit) return work(ctx)
   const onCommit: (() => void)[] = []
-  const result = await ctx.db.transaction((db) =>
-    work({ ...ctx, db, root: rootOf(ctx), onCommit }),
-  )
+  const result = await ctx.db.transaction((db) => work({ ...ctx, db, root: rootOf(ctx), onCommit }))
   for (const action of onCommit) action()
   return result
 }

@@ -21,9 +21,14 @@ export class Refused extends Error {
   }
 }
 
+/** A part whose fields are all optional may be left out. */
+type Given<Parts> = Partial<Parts> & {
+  [Part in keyof Parts as object extends Parts[Part] ? never : Part]: Parts[Part]
+}
+
 export type Call = <Name extends RouteName>(
   name: Name,
-  ...input: object extends Input<Name> ? [Input<Name>?] : [Input<Name>]
+  ...input: object extends Given<Input<Name>> ? [Given<Input<Name>>?] : [Given<Input<Name>>]
 ) => Promise<Answer<Name>>
 
 /** Calls routes by name over real HTTP. A refusal rejects with `Refused`. */

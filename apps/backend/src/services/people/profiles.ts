@@ -1,4 +1,14 @@
-import { and, eq, getTableColumns, ilike, isNotNull, ne, or, sql } from 'drizzle-orm'
+import {
+  and,
+  eq,
+  getTableColumns,
+  ilike,
+  isNotNull,
+  ne,
+  or,
+  sql,
+  type SQLWrapper,
+} from 'drizzle-orm'
 import type { Context } from '../../context'
 import { users } from '../../db/schema/accounts'
 import { dogs } from '../../db/schema/dogs'
@@ -10,6 +20,9 @@ import { personColumns } from './person'
 
 const SEARCH_RESULTS = 20
 
+const verifiedKindOf = (userId: SQLWrapper) => sql<'sitter' | 'trainer' | null>`(
+  select p.kind from provider_profiles p where p.user_id = ${sql`${userId}`} and p.verified)`
+
 export async function getUserProfile(ctx: Context, viewerId: string, userId: string) {
   const rows = await ctx.db
     .select({
@@ -19,7 +32,7 @@ export async function getUserProfile(ctx: Context, viewerId: string, userId: str
       isSample: users.isSample,
       founderNo: users.founderNo,
       charter: users.charter,
-      providerKind: sql<null>`null`,
+      providerKind: verifiedKindOf(users.id),
     })
     .from(users)
     .where(and(eq(users.id, userId), canSeePerson(viewerId, users.id)))
