@@ -6,7 +6,7 @@ import { timeRequests } from './metrics'
 import { endpointRouter } from './middleware/endpoints'
 import { answerFailure, unknownRoute } from './middleware/failures'
 import type { FloodGuard } from './middleware/flood-guard'
-import { health } from './middleware/health'
+import { liveness, readiness } from './middleware/health'
 import { webBuilds } from './middleware/web-builds'
 
 const MAX_JSON_BYTES = 100 * 1024
@@ -14,6 +14,7 @@ const MAX_JSON_BYTES = 100 * 1024
 export function createApp(ctx: Context, guard: FloodGuard, stopping: AbortSignal): express.Express {
   const app = express().set('etag', false).set('trust proxy', guard.trusts)
   if (ctx.settings.METRICS_PORT) app.use(timeRequests(ctx))
+  app.get('/health/live', liveness)
   app.use(
     helmet({
       contentSecurityPolicy: {
@@ -30,8 +31,8 @@ export function createApp(ctx: Context, guard: FloodGuard, stopping: AbortSignal
     cors(),
     guard.handlers,
     express.json({ limit: MAX_JSON_BYTES }),
-    health(ctx, stopping),
   )
+  app.get('/health', readiness(ctx, stopping))
   app.use(
     endpointRouter(
       ctx,

@@ -31,7 +31,10 @@ function postgresEngine(url: string): Engine {
       connectionString: url,
       max: POSTGRES_CONNECTIONS,
       statement_timeout: STATEMENT_TIMEOUT_MS,
+      // These end the wait on a machine that vanished: ours for PostgreSQL, or others' for our locks.
       keepAlive: true,
+      keepAliveInitialDelayMillis: 10_000,
+      idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
       // Compiling a plan takes longer than any of our queries does.
       options: '-c TimeZone=UTC -c jit=off',
     },

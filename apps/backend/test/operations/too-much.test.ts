@@ -88,7 +88,7 @@ describe('a server with a 192 MB heap', () => {
   it('turns a flooding address away from every route and the socket, and serves others', async () => {
     const headers = { 'x-forwarded-for': '203.0.113.7' }
     const flood = connect(Number(new URL(server.url).port), '127.0.0.1').resume()
-    const request = 'GET /health/live HTTP/1.1\r\nHost: romp\r\nX-Forwarded-For: 203.0.113.7\r\n'
+    const request = 'GET / HTTP/1.1\r\nHost: romp\r\nX-Forwarded-For: 203.0.113.7\r\n'
     flood.write(
       `${request}\r\n`.repeat(REQUESTS_PER_MINUTE) + `${request}Connection: close\r\n\r\n`,
     )

@@ -20,14 +20,16 @@ export const snapshotPart = z.discriminatedUnion('part', [
 
 export type SnapshotPart = z.output<typeof snapshotPart>
 
-const SAME_TEXT_EVERYWHERE = `set local statement_timeout = 0; set local datestyle = iso;
-  set local intervalstyle = postgres; set local extra_float_digits = 3`
+/** No time limits, and the same text for a value on every server. */
+const TRANSFER_SETTINGS = `
+  set local statement_timeout = 0; set local idle_in_transaction_session_timeout = 0;
+  set local datestyle = iso; set local intervalstyle = postgres; set local extra_float_digits = 3`
 
 /** Reads every table as it stood at one instant, while servers go on writing. */
 export async function* readSnapshot(pool: Pool): AsyncGenerator<SnapshotPart> {
   const client = await pool.connect()
   try {
-    await client.query(`begin isolation level repeatable read read only; ${SAME_TEXT_EVERYWHERE}`)
+    await client.query(`begin isolation level repeatable read read only; ${TRANSFER_SETTINGS}`)
     yield { part: 'start', release: manifest.version, schema: await schemaVersion(client) }
     for (const { name } of await listTables(client)) {
       await client.query(`declare reader cursor for select (t.*)::text as row from ${name} t`)
@@ -86,7 +88,7 @@ export async function writeSnapshot(
   const client = await pool.connect()
   const runAll = (statements: string[]) => client.query(statements.join(';'))
   try {
-    await client.query(`begin; ${SAME_TEXT_EVERYWHERE}`)
+    await client.query(`begin; ${TRANSFER_SETTINGS}`)
     const tables = (await listTables(client)).map(({ name }) => name)
     await client.query(`lock ${tables.join()}`)
     await refuseIfInUse(client)
