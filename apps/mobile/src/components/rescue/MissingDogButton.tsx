@@ -1,3 +1,16 @@
 import type { Dog } from '@romp/shared'
+import Siren from 'lucide-react-native/icons/siren'
+import { Button } from '@/components/ui'
+import { useAppNavigation } from '@/navigation'
 
-export const MissingDogButton = (_: { dog: Dog }) => null
+export function MissingDogButton({ dog }: { dog: Dog }) {
+  const navigation = useAppNavigation()
+  return (
+    <Button
+      variant="outline"
+      icon={Siren}
+      label="My dog is missing"
+      onPress={() => navigation.navigate('LostReportForm', { dogId: dog.id })}
+    />
+  )
+}

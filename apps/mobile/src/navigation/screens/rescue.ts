@@ -1,9 +1,11 @@
 import { AssistantScreen } from '@/screens/AssistantScreen'
 import { InsightsScreen } from '@/screens/InsightsScreen'
+import { LostReportFormScreen } from '@/screens/LostReportFormScreen'
+import { LostReportScreen } from '@/screens/LostReportScreen'
 import { PremiumScreen } from '@/screens/PremiumScreen'
+import { RescueScreen } from '@/screens/RescueScreen'
 import { SupportScreen } from '@/screens/SupportScreen'
 import type { ScreenTable } from '../types'
-import { UnbuiltScreen } from '../UnbuiltScreen'
 
 export type RescueParams = {
   Rescue: undefined
@@ -17,9 +19,9 @@ export type RescueParams = {
 }
 
 export const rescueScreens: ScreenTable<keyof RescueParams> = {
-  Rescue: { component: UnbuiltScreen, title: 'Rescue hub', path: 'rescue' },
-  LostReport: { component: UnbuiltScreen, title: 'Report', path: 'rescue/:reportId' },
-  LostReportForm: { component: UnbuiltScreen, title: 'Report a dog', path: 'report-a-dog' },
+  Rescue: { component: RescueScreen, title: 'Rescue hub', path: 'rescue' },
+  LostReport: { component: LostReportScreen, title: 'Report', path: 'rescue/:reportId' },
+  LostReportForm: { component: LostReportFormScreen, title: 'Report a dog', path: 'report-a-dog' },
   Assistant: { component: AssistantScreen, title: 'Assistant', path: 'assistant' },
   Premium: { component: PremiumScreen, title: 'Premium', path: 'premium' },
   Insights: { component: InsightsScreen, title: 'Insights', path: 'insights' },
