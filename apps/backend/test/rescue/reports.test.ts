@@ -102,6 +102,17 @@ describe('a report', () => {
     expect(await statuses()).toEqual([404, 404])
   })
 
+  it("may use the dog's profile photo, which outlives it", async () => {
+    const poster = await server.signUp()
+    const { photoUrl } = await poster.addDog('Pip', { photoUrl: await uploadPhoto(server, poster) })
+    const { id, photos } = await reportDog(server, poster, HOME, { photos: [photoUrl ?? ''] })
+    const statuses = () =>
+      Promise.all([photoUrl ?? '', ...photos].map((url) => fileStatus(server, url)))
+    expect(await statuses()).toEqual([200, 200])
+    await poster.call('deleteLostReport', { params: { id } })
+    expect(await statuses()).toEqual([200, 404])
+  })
+
   it('can be removed by a moderator', async () => {
     const poster = await server.signUp()
     const { id } = await reportDog(server, poster)

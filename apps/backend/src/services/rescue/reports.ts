@@ -11,9 +11,11 @@ import { only } from '../../db/rows'
 import { lostReports } from '../../db/schema/rescue'
 import { found, invalid, Refusal } from '../../errors'
 import { lockAccount } from '../accounts/account'
+import { dogsOf } from '../dogs/dogs'
 import { spend } from '../limits/limits'
 import { attachPhotos, replacePhotos } from '../media/attachments'
 import { releaseMedia } from '../media/removal'
+import { copyUpload } from '../media/uploads'
 import { startAlerts, withdrawAlerts } from './alerts'
 import { getLostReport, stateOf } from './board'
 
@@ -30,12 +32,23 @@ function checkLastSeen(ctx: Context, lastSeenAt: Date | undefined): void {
   }
 }
 
+/** A dog's profile photo is copied, so that deleting the report leaves the profile as it was. */
+async function uploadsFor(ctx: Context, posterId: string, urls: string[]): Promise<string[]> {
+  const onProfiles = (await dogsOf(ctx, posterId)).map(({ photoUrl }) => photoUrl)
+  return Promise.all(
+    urls.map(async (url) =>
+      onProfiles.includes(url) ? (await copyUpload(ctx, posterId, url)).url : url,
+    ),
+  )
+}
+
 export async function addLostReport(
   ctx: Context,
   posterId: string,
   input: LostReportInput & { clientId: string },
 ) {
   checkLastSeen(ctx, input.lastSeenAt)
+  const uploads = await uploadsFor(ctx, posterId, input.photos)
   const { id } = await transact(ctx, async (ctx) => {
     await lockAccount(ctx, posterId)
     const [repeated] = await ctx.db
@@ -44,7 +57,7 @@ export async function addLostReport(
       .where(and(eq(lostReports.posterId, posterId), eq(lostReports.clientId, input.clientId)))
     if (repeated) return repeated
     await spendAlerting(ctx, posterId)
-    const photos = await attachPhotos(ctx, posterId, input.photos, 'public')
+    const photos = await attachPhotos(ctx, posterId, uploads, 'public')
     const createdAt = ctx.clock.now()
     const closesAt = new Date(createdAt.getTime() + LOST_REPORT_LIFE_MS)
     const row = { ...input, posterId, photos, createdAt, closesAt }

@@ -3,6 +3,7 @@ import Archive from 'lucide-react-native/icons/archive'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import Flag from 'lucide-react-native/icons/flag'
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake'
+import ImageIcon from 'lucide-react-native/icons/image'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Share2 from 'lucide-react-native/icons/share-2'
 import Trash from 'lucide-react-native/icons/trash'
@@ -14,7 +15,7 @@ import { useNow } from '@/hooks/use-now'
 import { formatDate } from '@/lib/format'
 import { useAppNavigation } from '@/navigation'
 import { SERVER_URL } from '@/services/server-address'
-import { shareText } from '@/services/share'
+import { sharePhoto, shareText } from '@/services/share'
 
 async function share(report: LostReport) {
   const lines = [
@@ -22,12 +23,10 @@ async function share(report: LostReport) {
     report.description,
     `Photos and map on ${PRODUCT_NAME}: ${SERVER_URL}/app/rescue/${report.id}`,
   ]
-  try {
-    if ((await shareText(lines.join('\n'))) === 'copied') toast('Copied, with a link')
-  } catch {
-    toast('This could not be shared from here', { danger: true })
-  }
+  if ((await shareText(lines.join('\n'))) === 'copied') toast('Copied, with a link')
 }
+
+const sayNotShared = () => toast('This could not be shared from here', { danger: true })
 
 function useStateChange({ id }: LostReport) {
   const update = useUpdateReport()
@@ -41,6 +40,7 @@ function useStateChange({ id }: LostReport) {
 export function ReportMenu({ report, onFlag }: { report: LostReport; onFlag: () => void }) {
   const navigation = useAppNavigation()
   const isMine = useMe().id === report.posterId
+  const [photo] = report.photos
   const state = useStateChange(report)
   const deletion = useDeleteReport(() => navigation.goBack())
 
@@ -51,6 +51,11 @@ export function ReportMenu({ report, onFlag }: { report: LostReport; onFlag: () 
   }
   const openMenu = () =>
     showMenu(lostDogLabel(report), [
+      !!photo && {
+        label: 'Share the photo',
+        icon: ImageIcon,
+        onPress: () => sharePhoto(photo).catch(sayNotShared),
+      },
       isMine && {
         label: 'Edit',
         icon: Pencil,
@@ -68,7 +73,11 @@ export function ReportMenu({ report, onFlag }: { report: LostReport; onFlag: () 
 
   return (
     <>
-      <IconButton icon={Share2} label="Share" onPress={() => void share(report)} />
+      <IconButton
+        icon={Share2}
+        label="Share"
+        onPress={() => void share(report).catch(sayNotShared)}
+      />
       <IconButton icon={Ellipsis} label="More" onPress={openMenu} />
     </>
   )
