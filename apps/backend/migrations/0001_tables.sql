@@ -326,6 +326,56 @@ CREATE TABLE "places" (
 	"words" "tsvector" NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "comments" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "comments_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"post_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"body" text NOT NULL,
+	"edited" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "likes" (
+	"post_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "likes_pkey" PRIMARY KEY("post_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "posts" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "posts_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"author_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"dog_id" uuid,
+	"place_id" text,
+	"visit_status" text,
+	"audience" text,
+	"check_in_id" uuid,
+	"caption" text NOT NULL,
+	"media" jsonb NOT NULL,
+	"edited" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "stories" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "stories_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"author_id" uuid NOT NULL,
+	"dog_id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"media" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "story_views" (
+	"story_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "story_views_pkey" PRIMARY KEY("story_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "founder_counter" (
 	"single" boolean PRIMARY KEY DEFAULT true NOT NULL,
 	"issued" integer NOT NULL
@@ -436,6 +486,18 @@ ALTER TABLE "follows" ADD CONSTRAINT "follows_follower_id_users_id_fk" FOREIGN K
 ALTER TABLE "follows" ADD CONSTRAINT "follows_owner_id_users_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "follows" ADD CONSTRAINT "follows_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "places" ADD CONSTRAINT "places_added_by_users_id_fk" FOREIGN KEY ("added_by") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "comments" ADD CONSTRAINT "comments_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_post_id_posts_id_fk" FOREIGN KEY ("post_id") REFERENCES "public"."posts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "likes" ADD CONSTRAINT "likes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "posts" ADD CONSTRAINT "posts_check_in_id_check_ins_id_fk" FOREIGN KEY ("check_in_id") REFERENCES "public"."check_ins"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stories" ADD CONSTRAINT "stories_author_id_users_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "stories" ADD CONSTRAINT "stories_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_views" ADD CONSTRAINT "story_views_story_id_stories_id_fk" FOREIGN KEY ("story_id") REFERENCES "public"."stories"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "story_views" ADD CONSTRAINT "story_views_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "subscriptions" ADD CONSTRAINT "subscriptions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "support_tickets" ADD CONSTRAINT "support_tickets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "provider_profiles" ADD CONSTRAINT "provider_profiles_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -500,6 +562,18 @@ CREATE INDEX "places_namesake_index" ON "places" USING btree ("name_key","lat","
 CREATE INDEX "places_words_index" ON "places" USING gin ("words") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "places_added_by_index" ON "places" USING btree ("added_by") WHERE added_by is not null;--> statement-breakpoint
 CREATE INDEX "places_added_at_index" ON "places" USING btree ("added_at","id") WHERE added_at is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "comments_client_index" ON "comments" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "comments_post_index" ON "comments" USING btree ("post_id","seq");--> statement-breakpoint
+CREATE INDEX "likes_user_index" ON "likes" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "posts_client_index" ON "posts" USING btree ("client_id","author_id");--> statement-breakpoint
+CREATE INDEX "posts_author_index" ON "posts" USING btree ("author_id","seq");--> statement-breakpoint
+CREATE INDEX "posts_dog_index" ON "posts" USING btree ("dog_id","seq");--> statement-breakpoint
+CREATE INDEX "posts_place_index" ON "posts" USING btree ("place_id","created_at") WHERE place_id is not null;--> statement-breakpoint
+CREATE INDEX "posts_check_in_index" ON "posts" USING btree ("check_in_id") WHERE check_in_id is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "stories_client_index" ON "stories" USING btree ("author_id","client_id");--> statement-breakpoint
+CREATE INDEX "stories_dog_index" ON "stories" USING btree ("dog_id");--> statement-breakpoint
+CREATE INDEX "stories_expiry_index" ON "stories" USING btree ("expires_at");--> statement-breakpoint
+CREATE INDEX "story_views_user_index" ON "story_views" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "subscriptions_due_index" ON "subscriptions" USING btree ("period_end") WHERE renews;--> statement-breakpoint
 CREATE UNIQUE INDEX "support_tickets_client_index" ON "support_tickets" USING btree ("user_id","client_id");--> statement-breakpoint
 CREATE INDEX "support_tickets_state_index" ON "support_tickets" USING btree ("state","created_at","id");--> statement-breakpoint

@@ -2,6 +2,13 @@ import { fileTypeFromFile } from 'file-type'
 import { mediaFault, type MediaType } from '@romp/shared'
 import { Refusal } from '../../errors'
 
+/** Files in a scratch folder, as they were sent. */
+export interface Incoming {
+  folder: string
+  file: string
+  frame?: string
+}
+
 /** A file in a scratch folder that is fit to serve: upright, and without its location. */
 export interface Prepared {
   type: MediaType

@@ -9,9 +9,10 @@ import { uploads } from '../../db/schema/media'
 import { found, notFound, Refusal } from '../../errors'
 import { fileName, mediaItemOf, thumbName, uploadIdOf } from './names'
 import { preparePhoto } from './photo'
-import { requireWithinLimits, typeOf, type Prepared } from './prepared'
+import { requireWithinLimits, typeOf, type Incoming, type Prepared } from './prepared'
 import { signedUrl } from './signing'
 import { sizeOf, storageOf, withScratch } from './storage'
+import { prepareVideo } from './video'
 
 /** Long enough for a write that waits offline after its files went up. */
 export const UNATTACHED_LIFE_MS = 7 * DAY
@@ -21,17 +22,11 @@ const MAX_UNATTACHED_BYTES = 30 * MAX_VIDEO_BYTES
 /** Decoding is what takes memory, so only a few files are in hand at once. */
 const inTurn = pLimit(3)
 
-/** Files in a scratch folder, as they were sent. */
-export interface Incoming {
-  folder: string
-  file: string
-  frame?: string
-}
-
-async function prepare({ folder, file }: Incoming): Promise<Prepared> {
+async function prepare(ctx: Context, incoming: Incoming): Promise<Prepared> {
+  const { folder, file } = incoming
   const type = await typeOf(file)
   requireWithinLimits({ type, bytes: await sizeOf(file) })
-  return preparePhoto(file, folder)
+  return type === 'photo' ? preparePhoto(file, folder) : prepareVideo(ctx, incoming)
 }
 
 async function requireRoom(ctx: Context, ownerId: string): Promise<void> {
@@ -51,7 +46,7 @@ async function requireRoom(ctx: Context, ownerId: string): Promise<void> {
 /** Checks, cleans and stores a file. The answer's URLs are signed, since it is not attached yet. */
 export async function storeIncoming(ctx: Context, ownerId: string, incoming: Incoming) {
   await requireRoom(ctx, ownerId)
-  const { file, thumb, ...facts } = await inTurn(() => prepare(incoming))
+  const { file, thumb, ...facts } = await inTurn(() => prepare(ctx, incoming))
   const createdAt = ctx.clock.now()
   const upload = only(
     await ctx.db
