@@ -3,7 +3,7 @@ import { parse } from 'csv-parse/sync'
 import { findEmergency } from '@romp/shared'
 import { answerFromGuide } from '../../src/services/assistant/guide-answer'
 
-export const QUESTION_SETS = ['tuning', 'tuning-hard', 'blind', 'blind-2', 'held-out']
+export const QUESTION_SETS = ['tuning', 'tuning-hard', 'blind', 'blind-2', 'blind-3', 'held-out']
 
 /** A label is `emergency`, `unknown`, `breed` or the id of a page of the guide. */
 interface Labelled {

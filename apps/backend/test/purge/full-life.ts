@@ -42,6 +42,11 @@ export async function liveFullLife(server: TestServer) {
     body: { ...once(), placeId: park.id, dogIds: [dog.id], audience: 'everyone' },
   })
 
+  const thread = await call('openThread', { body: { userId: friend.id } })
+  await call('sendMessage', { ...byId(thread), body: { ...once(), body: MARK } })
+  await call('sendMessage', { ...byId(thread), body: { ...once(), photoUrl: await photo() } })
+  await friend.call('sendMessage', { ...byId(thread), body: { ...once(), body: `Hello ${MARK}` } })
+
   await reportDog(server, person, HOME, { dogName: MARK, description: MARK })
   await call('askAssistant', { body: { dogId: dog.id, text: `How do I brush ${MARK}?` } })
   await call('subscribe')

@@ -135,7 +135,7 @@ export const SIGNS: Table = [
       '(bone|guts|intestines|insides|something) ~ (sticking|poking|hanging) out|see (the )?(bone|muscle|inside)',
       'snake ?bite|(snake|rattlesnake|rattler|adder|copperhead|viper|cobra|scorpion|spider) ~ (bit|bite|stung|got|struck)',
       '(bit|stung) by ~ (snake|rattlesnake|adder|scorpion|spider|swarm)|porcupine',
-      '(eye|eyeball) ~ (bulging|popped|popping|socket|hanging|coming out)|head (injury|trauma)|(hit|banged) (his|her) head',
+      '(eye|eyeball) ~ (bulging|popped|popping|socket|hanging|(coming|sticking) out)|socket|head (injury|trauma)|(hit|banged) (his|her) head',
     ],
   ],
   [
