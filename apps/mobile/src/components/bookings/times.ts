@@ -12,8 +12,9 @@ function formatDay(time: string, timeZone: string) {
   return new Date(time).toLocaleDateString(undefined, { ...DATE, year, timeZone })
 }
 
+/** With no-break spaces, so that "PM" never wraps by itself. */
 const formatClock = (time: string | number, timeZone?: string) =>
-  new Date(time).toLocaleTimeString(undefined, { ...TIME, timeZone })
+  new Date(time).toLocaleTimeString(undefined, { ...TIME, timeZone }).replaceAll(' ', '\u00A0')
 
 export const formatMoment = (time: string, timeZone: string) =>
   `${formatDay(time, timeZone)}, ${formatClock(time, timeZone)}`
