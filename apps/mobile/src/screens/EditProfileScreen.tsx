@@ -1,7 +1,7 @@
 import { accountChange } from '@romp/shared'
 import { useState } from 'react'
 import { Controller } from 'react-hook-form'
-import { PhotoField } from '@/components/posts/PhotoField'
+import { PhotoField } from '@/components/media'
 import {
   Button,
   FormError,
@@ -34,6 +34,7 @@ export function EditProfileScreen({ navigation }: ScreenProps<'EditProfile'>) {
         render={({ field }) => (
           <PhotoField
             label="Photo"
+            name={displayName}
             value={field.value ?? null}
             onChange={field.onChange}
             onBusy={setUploading}

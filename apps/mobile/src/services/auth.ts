@@ -8,9 +8,10 @@ import { openAccountStorage, wipeAccounts } from './account-storage'
 import { restoreClock, setServerTime } from './clock'
 import { deviceStorage } from './device-storage'
 import { onForegroundChange } from './foreground'
-import { clearPictures } from './picture-cache'
 import { request } from './http'
+import { dropFilesOf, wipeKeptFiles } from './media/kept-files'
 import { isOnline, onOnlineChange } from './online'
+import { clearPictures } from './picture-cache'
 import { queryClient, resumeCache } from './query-client'
 import { socket } from './socket'
 
@@ -19,6 +20,11 @@ const ACCOUNT_KEY = 'romp.account-id'
 const SIGN_OUT_WAIT_MS = 4 * SECOND
 
 let stops: (() => void)[] = []
+
+outbox.removals.add(dropFilesOf)
+
+const wipeDevice = (keep?: { except: string }) =>
+  Promise.all([wipeAccounts(deviceStorage.data, keep), wipeKeptFiles(keep)])
 
 function catchUp() {
   outbox.flush()
@@ -51,7 +57,7 @@ function goLive({ token }: Session) {
 }
 
 async function openSession(session: Session, beforeShowing?: () => void) {
-  await wipeAccounts(deviceStorage.data, { except: session.accountId })
+  await wipeDevice({ except: session.accountId })
   await deviceStorage.data.setItem(ACCOUNT_KEY, session.accountId)
   await deviceStorage.secrets.setItem(TOKEN_KEY, session.token)
   const { storage, close } = openAccountStorage(deviceStorage.data, session.accountId)
@@ -83,7 +89,7 @@ export async function endSession({ expired = false } = {}) {
   if ((await deviceStorage.secrets.getItem(TOKEN_KEY)) !== session?.token) return
   await deviceStorage.secrets.removeItem(TOKEN_KEY)
   await deviceStorage.data.removeItem(ACCOUNT_KEY)
-  if (!expired) await Promise.all([wipeAccounts(deviceStorage.data), clearPictures()])
+  if (!expired) await Promise.all([wipeDevice(), clearPictures()])
 }
 
 export async function restoreSession() {

@@ -2,6 +2,7 @@ import { MINUTE } from '@romp/shared'
 import { z } from 'zod'
 import { createStore } from 'zustand/vanilla'
 import { backoffDelay } from '../lib/backoff'
+import { Listeners } from '../lib/listeners'
 import { isPassing, messageOf } from '../services/api-error'
 import type { KeyValues } from '../services/storage-types'
 
@@ -69,6 +70,8 @@ function parseWrite(text: string | null): Write | undefined {
  */
 export class WriteQueue {
   readonly writes = createStore<readonly Write[]>(() => [])
+  /** Told of each write that was sent, replaced or discarded. */
+  readonly removals = new Listeners<[Write]>()
   private readonly senders = new Map<string, Sender>()
   private readonly lanes = new Map<string, Lane>()
   private storage?: KeyValues
@@ -228,10 +231,12 @@ export class WriteQueue {
   }
 
   private remove(id: string) {
+    const removed = this.find(id)
     this.writes.setState(
       this.all.filter((write) => write.id !== id),
       true,
     )
     this.storage?.removeItem(KEY_PREFIX + id).catch(() => undefined)
+    if (removed) this.removals.emit(removed)
   }
 }

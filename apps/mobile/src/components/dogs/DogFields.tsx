@@ -1,6 +1,6 @@
 import { dogSize, SIZE_LABEL, temperament, TEMPERAMENT_LABEL } from '@romp/shared'
 import { Controller } from 'react-hook-form'
-import { PhotoField } from '@/components/posts/PhotoField'
+import { PhotoField } from '@/components/media'
 import { ChipGroup, DateField, FormText, optionsOf } from '@/components/ui'
 import { today, type DogForm } from './use-dog-form'
 

@@ -1,1 +1,0 @@
-export { PhotoField } from '@/components/media'
