@@ -44,6 +44,7 @@ describe('a file as a spreadsheet saves it', () => {
     ['old Mac line ends', CLEAN.replaceAll('\n', '\r')],
     ['other headings', CLEAN.replace(/.*/, 'ID, Park Name ,Latitude (WGS84),LONGITUDE,Fenced?')],
     ['hemispheres', CLEAN.replace('47.5,-122.25', '47.5° N,122.25 W').replace('-122.3', '−122.3')],
+    ['full-width digits', CLEAN.replace('47.5', '４７.５')],
     ['decomposed accents', CLEAN.normalize('NFD')],
     ['N/A for nothing', CLEAN.replace('-122.3,', '-122.3,N/A')],
   ])('%s', (_, text) => {
@@ -125,6 +126,17 @@ test('each skipped row has its place in the file and its reason', () => {
     { where: 'line 6', name: 'E', reason: 'TYP is "ban", left out by --where' },
     { where: 'line 7', name: 'A', reason: 'repeats an earlier row' },
   ])
+})
+
+test('GeoJSON coordinates may be text, and missing names are noted', () => {
+  const plan = planOf(
+    geoJson(
+      [{ name: '' }, pointAt(1, 2)],
+      [{ name: 'A' }, { type: 'Point', coordinates: ['2.5', '48'] }],
+    ),
+  )
+  expect(plan.places[1]).toMatchObject({ lng: 2.5, lat: 48 })
+  expect(plan.notes).toContain('Places without a name: 1. New ones get a label.')
 })
 
 test('degrees are preferred to projected columns', () => {

@@ -40,5 +40,5 @@ export function pinOf(outline: Outline): Point {
   const [lng = west, lat = south] = isSliver
     ? (largest[0]?.[0] ?? [])
     : polylabel(largest, precision / 10)
-  return { lat, lng }
+  return { lat: roundDegrees(lat), lng: roundDegrees(lng) }
 }

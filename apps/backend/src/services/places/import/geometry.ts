@@ -1,9 +1,12 @@
 import { z } from 'zod'
 import type { Outline } from '@romp/shared'
 import { roundDegrees, type Position } from '../shapes'
+import { numberIn } from './values'
 
+/** Some exporters write coordinates as text. */
+const coordinate = z.union([z.number(), z.string().transform(numberIn).pipe(z.number())])
 const position = z
-  .tuple([z.number(), z.number()], z.unknown())
+  .tuple([coordinate, coordinate], z.unknown())
   .transform(([lng, lat]): Position => [roundDegrees(lng), roundDegrees(lat)])
 const line = z.array(position)
 const polygon = z.array(line)

@@ -102,5 +102,11 @@ export function planImport(bytes: Uint8Array, options: ImportOptions): ImportPla
       `No row is a place to import. The first, ${first.where}: ${first.reason}.`,
     )
   }
-  return { places: [...places.values()], skipped, notes: kinds.note ? [kinds.note] : [] }
+  const drafts = [...places.values()]
+  const unnamed = drafts.filter(({ name }) => !name).length
+  const notes = [
+    kinds.note,
+    unnamed > 0 && `Places without a name: ${unnamed}. New ones get a label.`,
+  ]
+  return { places: drafts, skipped, notes: notes.filter((note) => typeof note === 'string') }
 }

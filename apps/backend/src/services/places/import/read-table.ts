@@ -44,7 +44,7 @@ function decode(bytes: Uint8Array, encoding = 'UTF-8'): string {
       ? 'utf-16le'
       : 'windows-1252'
   throw new FileRefused(
-    `The file is not ${encoding} text. Say what it is with --encoding, such as --encoding ${likely}.`,
+    `The file is not ${encoding} text, or is damaged. Say what it is with --encoding, such as --encoding ${likely}.`,
   )
 }
 

@@ -2,7 +2,7 @@ import { wordsOf } from '../search/words'
 
 /** With a decimal point or comma. Neither coordinates nor ratings are large enough to have thousands. */
 export function numberIn(text: string): number | undefined {
-  const plain = text.replace(/^'/, '').replace(/^[−–]/, '-').replace(',', '.')
+  const plain = text.normalize('NFKC').replace(/^'/, '').replace(/^[−–]/, '-').replace(',', '.')
   return /^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i.test(plain) ? Number(plain) : undefined
 }
 
