@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 import { describe, expect, it } from 'vitest'
-import { ASSISTANT_DISCLAIMER, MINUTE } from '@romp/shared'
+import { ASSISTANT_DISCLAIMER, DAY, MINUTE } from '@romp/shared'
 import { walker } from '../support/parks'
 import { HOME, type TestUser } from '../support/server'
 import { serverForFile } from '../support/use-server'
@@ -36,6 +36,17 @@ describe('an answer', () => {
     expect((await ask(sam, 'Enough exercise?', sam.dog.id)).text).toContain(
       'Biscuit had 1 park visit, 35 minutes in all',
     )
+  })
+
+  it('recalls a recent post about the same symptom', async () => {
+    const sam = await walker(server)
+    const caption = 'A bit of a limp after fetch'
+    await sam.call('addPost', { body: { clientId: randomUUID(), dogId: sam.dog.id, caption } })
+    server.clock.advance(3 * DAY)
+    expect((await ask(sam, 'Why is he limping?', sam.dog.id)).text).toContain(
+      'post from 3 days ago',
+    )
+    expect((await ask(sam, 'Why is he itchy?', sam.dog.id)).text).not.toContain('post from')
   })
 
   it('leads with a caution when the question holds one worrying sign', async () => {

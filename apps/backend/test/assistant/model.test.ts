@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import { createServer, type ServerResponse } from 'node:http'
 import type { AddressInfo } from 'node:net'
@@ -44,17 +45,20 @@ beforeEach(() => {
   behaviour = saying('<think>Hmm.</think> Twice a day.')
 })
 
-it('sends the dog, its last 20 visits, the guide and the conversation', async () => {
+it('sends the dog, its last 20 posts or visits, the guide and the conversation', async () => {
   const sam = await walker(server)
   await sam.call('updateDog', { params: sam.dog, body: { birthDate: '2024-01-01' } })
   const [oak, elm] = [
     await server.addPlace({ name: 'Oak' }),
     await server.addPlace({ name: 'Elm' }),
   ]
-  for (let visit = 0; visit < 21; visit++) {
+  for (let visit = 0; visit < 20; visit++) {
     await sam.checkIn(visit === 0 ? oak.id : elm.id)
     server.clock.advance(2 * HOUR)
   }
+  await sam.call('addPost', {
+    body: { clientId: randomUUID(), dogId: sam.dog.id, caption: 'Muddy' },
+  })
   const ask = (text: string) => sam.call('askAssistant', { body: { text, dogId: sam.dog.id } })
   expect(await ask('How often should I feed him?')).toMatchObject({
     source: 'model',
@@ -66,7 +70,8 @@ it('sends the dog, its last 20 visits, the guide and the conversation', async ()
   const briefing = received[0]?.messages[0]?.content
   expect(briefing).toContain('Biscuit: Beagle, 3 years old')
   expect(briefing).toContain('How much and how often to feed')
-  expect(briefing?.match(/visit: \w+/g)).toEqual(Array(20).fill('visit: Elm'))
+  expect(briefing?.match(/visit: \w+/g)).toEqual(Array(19).fill('visit: Elm'))
+  expect(briefing).toContain('post: "Muddy"')
   expect(received[1]?.messages.slice(1)).toEqual([
     { role: 'user', content: 'How often should I feed him?' },
     { role: 'assistant', content: 'Twice a day.' },

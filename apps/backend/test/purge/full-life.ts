@@ -42,6 +42,21 @@ export async function liveFullLife(server: TestServer) {
     body: { ...once(), placeId: park.id, dogIds: [dog.id], audience: 'everyone' },
   })
 
+  const visit = { dogId: dog.id, placeId: park.id, visitStatus: 'here_now' } as const
+  const own = await call('addPost', {
+    body: { ...once(), ...visit, caption: MARK, media: [{ url: await photo() }] },
+  })
+  const theirs = await friend.call('addPost', { body: { ...once(), caption: 'Sunny' } })
+  for (const post of [own, theirs]) {
+    for (const each of [person, friend]) await each.call('likePost', byId(post))
+    await call('addComment', { ...byId(post), body: { ...once(), body: MARK } })
+    await friend.call('addComment', { ...byId(post), body: { ...once(), body: 'Nice' } })
+  }
+  const story = await call('addStory', {
+    body: { ...once(), dogId: dog.id, media: { url: await photo() } },
+  })
+  for (const each of [person, friend]) await each.call('seeStory', byId(story))
+
   const thread = await call('openThread', { body: { userId: friend.id } })
   await call('sendMessage', { ...byId(thread), body: { ...once(), body: MARK } })
   await call('sendMessage', { ...byId(thread), body: { ...once(), photoUrl: await photo() } })
@@ -75,5 +90,5 @@ export async function liveFullLife(server: TestServer) {
   await call('disputeBooking', { ...byId(bought), body: { reason: MARK } })
   await admin.call('resolveDispute', { ...byId(bought), body: { outcome: 'none', note: MARK } })
 
-  return { person, friend, sitter, bought, sold }
+  return { person, friend, sitter, bought, sold, theirs }
 }

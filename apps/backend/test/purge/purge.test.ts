@@ -35,7 +35,7 @@ async function mediaFiles() {
 }
 
 it('leaves nothing of a person but nameless money records', async () => {
-  const { person, sitter, bought, sold } = await liveFullLife(server)
+  const { person, friend, sitter, bought, sold, theirs } = await liveFullLife(server)
   const traces = [MARK, person.id, person.email, person.dog.id]
   const aboutPeople = await names(
     `select distinct conrelid::regclass::text as name from pg_constraint where confrelid = 'users'::regclass`,
@@ -54,6 +54,10 @@ it('leaves nothing of a person but nameless money records', async () => {
   expect(await mediaFiles()).toEqual([])
   for (const booking of [bought, sold])
     expect(await ledgerOf(server, booking)).toMatchObject({ charge: 4000 })
+  expect(await friend.call('getPost', byId(theirs))).toMatchObject({
+    likeCount: 1,
+    commentCount: 1,
+  })
   expect(await sitter.call('getBooking', byId(bought))).toMatchObject({ amountCents: 4000 })
   expect(await sitter.call('subscribe'), 'a founder number is never given out again').toMatchObject(
     { founderNo: 2 },

@@ -2,6 +2,7 @@ import { and, desc, eq, sql } from 'drizzle-orm'
 import type { Context } from '../../context'
 import { checkIns } from '../../db/schema/parks'
 import { places } from '../../db/schema/places'
+import { posts } from '../../db/schema/posts'
 import { visitMinutes } from '../premium/insights'
 import { HISTORY_LENGTH, type Happening } from './subject'
 
@@ -18,5 +19,13 @@ export async function historyOf(ctx: Context, dogId: string): Promise<Happening[
     .where(and(eq(checkIns.dogId, dogId), eq(checkIns.renewed, false)))
     .orderBy(desc(checkIns.startedAt))
     .limit(HISTORY_LENGTH)
-  return [...visits].sort((a, b) => b.at.getTime() - a.at.getTime()).slice(0, HISTORY_LENGTH)
+  const captions = await ctx.db
+    .select({ at: posts.createdAt, caption: posts.caption })
+    .from(posts)
+    .where(eq(posts.dogId, dogId))
+    .orderBy(desc(posts.seq))
+    .limit(HISTORY_LENGTH)
+  return [...visits, ...captions]
+    .sort((a, b) => b.at.getTime() - a.at.getTime())
+    .slice(0, HISTORY_LENGTH)
 }
