@@ -1,8 +1,9 @@
-import { useState, useSyncExternalStore } from 'react'
+import type { Area } from '@romp/shared'
+import { useMemo, useState, useSyncExternalStore } from 'react'
 import { Dimensions } from 'react-native'
 import { COLUMN_WIDTH } from '@/theme'
 import { Camera } from './camera'
-import type { Pose, Size } from './view'
+import { areaAround, type MapView, type Pose, type Size } from './view'
 
 /** Until the map has been measured it is taken to fill the app's column. */
 export function useCamera(start: (size: Size) => Pose, height?: number): Camera {
@@ -16,3 +17,10 @@ export function useCamera(start: (size: Size) => Pose, height?: number): Camera 
 
 export const useRestingView = (camera: Camera) =>
   useSyncExternalStore(camera.rests.add, () => camera.resting)
+
+/** The same object for as long as the view stays within the same area. */
+export function useArea(view: MapView): Area {
+  const { west, south, east, north } = areaAround(view)
+  return useMemo(() => ({ west, south, east, north }), [west, south, east, north])
+}
+

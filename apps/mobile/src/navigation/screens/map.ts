@@ -1,12 +1,14 @@
+import { AddParkScreen } from '@/screens/AddParkScreen'
+import { MapScreen } from '@/screens/MapScreen'
 import type { ScreenTable, Tab } from '../types'
-import { UnbuiltScreen } from '../UnbuiltScreen'
 
 export type MapParams = {
-  AddPark: undefined
+  /** `at` is where the pin starts, as `lat,lng`. */
+  AddPark: { at?: string } | undefined
 }
 
 export const mapScreens: ScreenTable<keyof MapParams> = {
-  AddPark: { component: UnbuiltScreen, title: 'Add a park', path: 'add-park' },
+  AddPark: { component: AddParkScreen, title: 'Add a park', path: 'add-park' },
 }
 
-export const mapTab: Tab = { component: UnbuiltScreen }
+export const mapTab: Tab = { component: MapScreen, headerShown: false }

@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 
 import { View } from 'react-native'
 import { Text } from '@/components/ui'
 import { space, themedStyles } from '@/theme'
+import { halo } from '../halo'
 import { mapColorsOf, useMapColors } from '../map-colors'
 import { openLeafletMap } from './leaflet-map'
 import { LocalTiles } from './local-tiles'
@@ -74,7 +75,7 @@ const useStyles = themedStyles((colors) => ({
     fontSize: 9,
     lineHeight: 16,
     color: colors.textSecondary,
-    textShadow: `0 0 3px ${mapColorsOf(colors).land}`,
+    ...halo(mapColorsOf(colors).land),
     pointerEvents: 'none',
   },
 }))

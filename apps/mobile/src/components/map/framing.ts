@@ -1,0 +1,36 @@
+import { clamp, eastOf, metresBetween, toWorld, type Point } from '@romp/shared'
+import { poseToFit, type Pose, type Size } from './view'
+
+/** About as far as anyone drives to a dog park. */
+const NEARBY_M = 40_000
+
+export const NEIGHBOURHOOD_ZOOM = 13.5
+const CLOSEST_ZOOM = 14.5
+
+/** Room for a marker at each side, and for the controls that float over the top and the bottom. */
+const clearOfControls = ({ width, height }: Size): Size => ({
+  width: Math.max(width / 2, width - 90),
+  height: Math.max(height / 3, height - 280),
+})
+
+export const isNearby = (from: Point, place: Point) => metresBetween(from, place) <= NEARBY_M
+
+export const frame = (places: Point[], size: Size, closest = CLOSEST_ZOOM): Pose =>
+  poseToFit(places.map(toWorld), clearOfControls(size), closest)
+
+/** Centred on `here`, and wide enough to offer a choice of the nearest parks. */
+export function frameAround(here: Point, nearestFirst: Point[], size: Size): Pose {
+  const centre = toWorld(here)
+  const parks = nearestFirst.filter((park) => isNearby(here, park)).map(toWorld)
+  if (parks.length === 0) return { ...centre, zoom: NEIGHBOURHOOD_ZOOM }
+  const zoomFor = (shown: typeof parks) => {
+    const mirrored = shown.flatMap(({ x, y }) => [
+      { x, y },
+      { x: centre.x - eastOf(x, centre.x), y: 2 * centre.y - y },
+    ])
+    return poseToFit(mirrored, clearOfControls(size), CLOSEST_ZOOM).zoom
+  }
+  // Streets stay legible unless that would leave even the nearest park out of sight.
+  const widest = Math.min(NEIGHBOURHOOD_ZOOM, zoomFor(parks.slice(0, 1)))
+  return { ...centre, zoom: clamp(zoomFor(parks), widest, CLOSEST_ZOOM) }
+}

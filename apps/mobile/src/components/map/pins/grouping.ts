@@ -1,0 +1,109 @@
+import { cellKey, eastOf, toWorld, type Cluster, type Pin, type WorldPoint } from '@romp/shared'
+import { worldSize } from '../view'
+
+/** What one marker stands for: a place, or several that would overlap. */
+export interface PinGroup extends WorldPoint {
+  key: string
+  places: number
+  pins: Pin[]
+  clusters: Cluster[]
+  /** The place's name, when there is room for it under the marker. */
+  name?: string
+}
+
+/** In points. No two markers come closer than their touch targets allow. */
+const HEIGHT = 44
+const widthOf = (group: PinGroup) => (loneOf(group) ? 44 : 60)
+
+export const NAME_BOX = { width: 104, lineHeight: 13, below: 18 }
+const LETTER_WIDTH = 6.2
+const NAMES_FROM_ZOOM = 12
+
+export const loneOf = ({ pins, places }: PinGroup) => (places === 1 ? pins[0] : undefined)
+
+interface Box {
+  at: WorldPoint
+  width: number
+  /** From the point, downward. */
+  top: number
+  bottom: number
+}
+
+function overlap(a: Box, b: Box, size: number) {
+  const down = (b.at.y - a.at.y) * size
+  return (
+    down + b.top < a.bottom &&
+    down + b.bottom > a.top &&
+    Math.abs(eastOf(a.at.x, b.at.x)) * size < (a.width + b.width) / 2
+  )
+}
+
+const markerBox = (at: PinGroup, slack = 0): Box => ({
+  at,
+  width: widthOf(at) - 2 * slack,
+  top: slack - HEIGHT / 2,
+  bottom: HEIGHT / 2 - slack,
+})
+
+function nameBox(at: PinGroup, name: string): Box {
+  const { width, lineHeight, below } = NAME_BOX
+  const length = name.length * LETTER_WIDTH
+  const lines = length > width ? 2 : 1
+  return { at, width: Math.min(length, width), top: below, bottom: below + lines * lineHeight }
+}
+
+function merge(a: PinGroup, b: PinGroup): PinGroup {
+  const places = a.places + b.places
+  return {
+    key: a.key < b.key ? a.key : b.key,
+    x: a.x + (eastOf(b.x, a.x) * b.places) / places,
+    y: a.y + ((b.y - a.y) * b.places) / places,
+    places,
+    pins: [...a.pins, ...b.pins],
+    clusters: [...a.clusters, ...b.clusters],
+  }
+}
+
+function withNames(groups: PinGroup[], size: number): PinGroup[] {
+  const taken = groups.map((group) => markerBox(group, 4))
+  return groups.map((group) => {
+    const name = loneOf(group)?.name
+    if (name === undefined) return group
+    const box = nameBox(group, name)
+    if (taken.some((other) => other.at !== group && overlap(box, other, size))) return group
+    taken.push(box)
+    return { ...group, name }
+  })
+}
+
+/** Merges what would overlap at this zoom. Counts play no part, so a check-in never moves a marker. */
+export function groupPins(pins: Pin[], clusters: Cluster[], zoom: number): PinGroup[] {
+  const size = worldSize(zoom)
+  const singles: PinGroup[] = [
+    ...pins.map((pin) => ({ ...toWorld(pin), key: pin.id, places: 1, pins: [pin], clusters: [] })),
+    ...clusters.map((cluster) => ({
+      ...toWorld(cluster),
+      key: cellKey(cluster),
+      places: cluster.places,
+      pins: [],
+      clusters: [cluster],
+    })),
+  ].sort((a, b) => (a.key < b.key ? -1 : 1))
+
+  const placed: Box[] = []
+  const groups: PinGroup[] = []
+  for (let group of singles) {
+    for (;;) {
+      const box = markerBox(group)
+      const index = placed.findIndex((other) => overlap(box, other, size))
+      const other = groups[index]
+      if (!other) break
+      placed.splice(index, 1)
+      groups.splice(index, 1)
+      group = merge(other, group)
+    }
+    placed.push(markerBox(group))
+    groups.push(group)
+  }
+  return zoom < NAMES_FROM_ZOOM ? groups : withNames(groups, size)
+}

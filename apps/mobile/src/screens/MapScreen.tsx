@@ -1,0 +1,64 @@
+import LocateFixed from 'lucide-react-native/icons/locate-fixed'
+import { useState } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { Legend } from '@/components/map/Legend'
+import { mapColorsOf } from '@/components/map/map-colors'
+import { MapButton } from '@/components/map/MapButton'
+import { MapFilters } from '@/components/map/MapFilters'
+import { MapLayers } from '@/components/map/MapLayers'
+import { MapNotices } from '@/components/map/MapNotices'
+import { PlaceSheet } from '@/components/map/sheet/PlaceSheet'
+import { useMapModel } from '@/components/map/use-map-model'
+import { space, themedStyles } from '@/theme'
+
+/** The lowered sheet: its header, the sort order and one row. */
+const PEEK = 192
+
+/** The search box and the chips, which the raised sheet leaves in sight. */
+const FILTERS = 106
+
+export function MapScreen() {
+  const styles = useStyles()
+  const map = useMapModel()
+  const { top } = useSafeAreaInsets()
+  const window = useWindowDimensions()
+  const [height, setHeight] = useState(window.height)
+
+  return (
+    <View
+      style={styles.screen}
+      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
+    >
+      <View style={styles.map}>
+        <MapLayers map={map} />
+        <View style={[styles.top, { top }]}>
+          <MapFilters map={map} />
+          <MapNotices map={map} />
+        </View>
+        <View style={styles.bottom}>
+          <MapButton icon={LocateFixed} label="Near me" onPress={map.goNearMe} />
+          {map.counts && <Legend />}
+        </View>
+      </View>
+      <PlaceSheet map={map} low={PEEK} high={Math.max(PEEK, height - top - FILTERS)} />
+    </View>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, overflow: 'hidden', backgroundColor: mapColorsOf(colors).land },
+  map: { flex: 1, marginBottom: PEEK },
+  top: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  // High enough to clear the map's credit, and Google's logo on a phone.
+  bottom: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    bottom: 30,
+    flexDirection: 'row-reverse',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    pointerEvents: 'box-none',
+  },
+}))
