@@ -22,9 +22,14 @@ export const PlaceRow = memo(function PlaceRow(props: Props) {
   const { trend } = reading
   const level = levelWords(reading)
   const distance = formatDistance(metres)
-  const facts =
-    pin.kind === 'park' ? [pin.fenced && 'Fenced', pin.water && 'Water'] : [pin.address]
-  const label = spoken(pin.name, favourite && 'favourite', spokenReading(reading), distance, ...facts)
+  const facts = pin.kind === 'park' ? [pin.fenced && 'Fenced', pin.water && 'Water'] : [pin.address]
+  const label = spoken(
+    pin.name,
+    favourite && 'favourite',
+    spokenReading(reading),
+    distance,
+    ...facts,
+  )
   // A trend says more than the amenities, and a narrow phone has room for only one of them.
   const details = (trend ? [TREND_LABEL[trend]] : facts).filter(Boolean).join(' · ')
 

@@ -44,6 +44,7 @@ export function useAddPark(at: string | undefined) {
       form.setValue('lng', to.lng)
     },
     /** The park that the server took this one for. */
-    duplicate: placeSummary.safeParse(add.error instanceof ApiError && add.error.context.place).data,
+    duplicate: placeSummary.safeParse(add.error instanceof ApiError && add.error.context.place)
+      .data,
   }
 }

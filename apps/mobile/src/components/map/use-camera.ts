@@ -23,4 +23,3 @@ export function useArea(view: MapView): Area {
   const { west, south, east, north } = areaAround(view)
   return useMemo(() => ({ west, south, east, north }), [west, south, east, north])
 }
-

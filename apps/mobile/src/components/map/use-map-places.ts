@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useMemo } from 'react'
 import type { QueryState } from '@/components/ui/QueryView'
 import { useRoute } from '@/hooks/api'
 import { usePins, type PinFilter } from '@/hooks/api/map'
-import { useSavedParks } from '@/hooks/api/parks'
+import { useSavedParks } from '@/hooks/api/saved-parks'
 import { useDebounced } from '@/hooks/use-debounced'
 import type { Camera } from './camera'
 import { frame, isNearby } from './framing'
@@ -52,7 +52,13 @@ export function useMapPlaces(camera: Camera, area: Area, choices: MapChoices, ac
     () =>
       saved.data?.items
         .filter((park) => park.favourite)
-        .map(({ place }): Pin => ({ kind: 'park', address: '', fenced: null, water: null, ...place })),
+        .map(({ place }): Pin => ({
+          kind: 'park',
+          address: '',
+          fenced: null,
+          water: null,
+          ...place,
+        })),
     [saved.data],
   )
   const chosen = { area: undefined, search: search.data?.items, favourites }[from]

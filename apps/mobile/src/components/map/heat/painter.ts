@@ -11,17 +11,17 @@ import {
 } from '@shopify/react-native-skia/lib/module/skia/types'
 import type { MapView } from '../view'
 import type { HeatField } from './field'
-import { rampOf, type HeatLook } from './scale'
+import { RAMP_LENGTH, rampOf, type HeatLook } from './scale'
 
 export type SkiaParts = Pick<
   Skia,
-  'Data' | 'Image' | 'Paint' | 'Point' | 'RuntimeEffect' | 'Shader'
+  'Data' | 'Image' | 'Paint' | 'RuntimeEffect'
 >
 
 const COLOUR_BY_STRENGTH = `
   uniform shader field;
   uniform shader ramp;
-  half4 main(float2 at) { return ramp.eval(float2(field.eval(at).a, 0)); }
+  half4 main(float2 at) { return ramp.eval(float2(field.eval(at).a * ${RAMP_LENGTH - 1} + 0.5, 0.5)); }
 `
 
 /** Colours a field of strengths. It is one draw call, however many parks are lit. */
@@ -37,23 +37,15 @@ export class HeatPainter {
   }
 
   setLook(look: HeatLook) {
-    const { Shader } = this.skia
-    const [start, end] = [this.skia.Point(0, 0), this.skia.Point(1, 0)]
     this.ramp?.dispose()
-    this.ramp = Shader.MakeLinearGradient(start, end, rampOf(look), null, TileMode.Clamp)
+    this.ramp = this.shaderOf(rampOf(look), RAMP_LENGTH, 1, ColorType.RGBA_8888)
     this.compose()
   }
 
   /** Takes a copy of the field as it is now. */
-  load({ columns: width, rows: height, cells }: HeatField) {
-    const format = { width, height, colorType: ColorType.Alpha_8, alphaType: AlphaType.Premul }
-    const bytes = this.skia.Data.fromBytes(cells)
-    const image = this.skia.Image.MakeImage(format, bytes, width)
+  load({ cells, columns, rows }: HeatField) {
     this.strengths?.dispose()
-    const { Clamp } = TileMode
-    this.strengths = image?.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None)
-    image?.dispose()
-    bytes.dispose()
+    this.strengths = this.shaderOf(cells, columns, rows, ColorType.Alpha_8)
     this.compose()
   }
 
@@ -69,6 +61,17 @@ export class HeatPainter {
 
   dispose() {
     for (const held of [this.strengths, this.ramp, this.paint, this.effect]) held?.dispose()
+  }
+
+  private shaderOf(pixels: Uint8Array, width: number, height: number, colorType: ColorType) {
+    const bytes = this.skia.Data.fromBytes(pixels)
+    const format = { width, height, colorType, alphaType: AlphaType.Unpremul }
+    const image = this.skia.Image.MakeImage(format, bytes, pixels.length / height)
+    const { Clamp } = TileMode
+    const shader = image?.makeShaderOptions(Clamp, Clamp, FilterMode.Linear, MipmapMode.None)
+    image?.dispose()
+    bytes.dispose()
+    return shader
   }
 
   private compose() {

@@ -1,5 +1,5 @@
 import { heatRamp } from '@romp/shared'
-import { color, range, scaleLinear } from 'd3'
+import { range, rgb, scaleLinear } from 'd3'
 
 const COUNTS = heatRamp.stops.map((stop) => stop.count)
 
@@ -26,15 +26,15 @@ export interface HeatLook {
   stale: boolean
 }
 
-const RAMP_STEPS = 32
+export const RAMP_LENGTH = 256
 
-/** Red, green, blue and opacity, each from 0 to 1, at even steps of strength. */
-export function rampOf({ dark, stale }: HeatLook): Float32Array[] {
+/** Red, green, blue and opacity for each byte of strength. */
+export function rampOf({ dark, stale }: HeatLook): Uint8Array {
   const opacity = scaleLinear([0, 0.3, 1], dark ? [0, 0.5, 0.92] : [0, 0.72, 0.88])
-  return range(RAMP_STEPS + 1).map((step) => {
-    const strength = step / RAMP_STEPS
-    const shade = stale ? heatRamp.stale : colorOf(strengthOf.invert(strength))
-    const { r = 0, g = 0, b = 0 } = color(shade)?.rgb() ?? {}
-    return Float32Array.of(r / 255, g / 255, b / 255, opacity(strength) * (stale ? 0.8 : 1))
+  const shades = range(RAMP_LENGTH).flatMap((step) => {
+    const strength = step / (RAMP_LENGTH - 1)
+    const { r, g, b } = rgb(stale ? heatRamp.stale : colorOf(strengthOf.invert(strength)))
+    return [r, g, b, 255 * opacity(strength) * (stale ? 0.8 : 1)]
   })
+  return Uint8Array.from(shades)
 }

@@ -17,7 +17,8 @@ function wordsFor(map: MapModel, { rows, places }: Listing) {
   if (rows.length > 0) return
   if (from === 'favourites') return 'No favourites yet. Open a park and tap its star.'
   if (filter.fenced || filter.water) return 'No parks here are known to match your filters.'
-  if (from === 'search') return `No ${filter.kind}s match “${search.trim()}”. Try a street or a town.`
+  if (from === 'search')
+    return `No ${filter.kind}s match “${search.trim()}”. Try a street or a town.`
   return filter.kind === 'park'
     ? 'No parks here yet. Add the one you walk to.'
     : `No ${filter.kind}s here.`

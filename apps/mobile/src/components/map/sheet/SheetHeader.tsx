@@ -40,7 +40,13 @@ function Status({ map, listing }: Omit<Props, 'onToggle'>) {
   const socket = useSocketStatus()
   const age = useStaleWords(map.asOf)
   const live = socket === 'live' && !map.stale
-  const state = live ? 'Live' : socket === 'offline' ? 'Offline' : age ? 'Reconnecting' : 'Connecting'
+  const state = live
+    ? 'Live'
+    : socket === 'offline'
+      ? 'Offline'
+      : age
+        ? 'Reconnecting'
+        : 'Connecting'
   const detail = live ? listing.dogs > 0 && `${dogCountLabel(listing.dogs)} out now` : age
   return (
     <Row gap="xs">

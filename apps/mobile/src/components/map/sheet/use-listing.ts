@@ -29,7 +29,9 @@ export function useListing(map: MapModel, order: Order) {
 
   const [pins, clusters] = useMemo(() => {
     const extra = clustered ? (central?.filter((pin) => pin.kind === filter.kind) ?? []) : []
-    const byId = new Map<string, Pin>([...extra, ...(places?.pins ?? [])].map((pin) => [pin.id, pin]))
+    const byId = new Map<string, Pin>(
+      [...extra, ...(places?.pins ?? [])].map((pin) => [pin.id, pin]),
+    )
     return [
       [...byId.values()].filter((pin) => from !== 'area' || inView(view, toWorld(pin))),
       places?.clusters.filter((cluster) => inView(view, toWorld(cluster))) ?? [],
