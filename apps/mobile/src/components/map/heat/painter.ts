@@ -13,10 +13,7 @@ import type { MapView } from '../view'
 import type { HeatField } from './field'
 import { RAMP_LENGTH, rampOf, type HeatLook } from './scale'
 
-export type SkiaParts = Pick<
-  Skia,
-  'Data' | 'Image' | 'Paint' | 'RuntimeEffect'
->
+export type SkiaParts = Pick<Skia, 'Data' | 'Image' | 'Paint' | 'RuntimeEffect'>
 
 const COLOUR_BY_STRENGTH = `
   uniform shader field;

@@ -3,6 +3,9 @@ import { JsiSkCanvas } from '@shopify/react-native-skia/lib/module/skia/web/JsiS
 import CanvasKitInit, { type CanvasKit, type Surface } from 'canvaskit-wasm/full'
 import type { HeatSurface } from './renderer'
 
+/** Pixels for each point. The field is coarser still, so the browser may stretch the rest. */
+const DENSITY = 0.5
+
 let loading: Promise<CanvasKit> | undefined
 
 function loadCanvasKit(wasmUrl: string) {
@@ -27,11 +30,13 @@ export async function openWebGlSurface(element: HTMLCanvasElement, wasmUrl: stri
   const surface: HeatSurface = {
     skia: JsiSkApi(kit),
     present(view, draw) {
-      const [width, height] = [Math.ceil(view.width), Math.ceil(view.height)]
+      const [width, height] = [Math.ceil(view.width * DENSITY), Math.ceil(view.height * DENSITY)]
       if (!target || element.width !== width || element.height !== height) {
         target?.delete()
         Object.assign(element, { width, height })
+        element.style.width = `${width / DENSITY}px`
         target = kit.MakeOnScreenGLSurface(context, width, height, kit.ColorSpace.SRGB)
+        target?.getCanvas().scale(DENSITY, DENSITY)
       }
       if (!target) return
       const canvas = target.getCanvas()
