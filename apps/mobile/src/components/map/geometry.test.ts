@@ -210,7 +210,10 @@ describe('heat', () => {
         })
         const { left, top, scale } = field.placeIn(later)
         const pin = toScreen(later, toWorld(spot))
-        const off = [left + (column / mass) * scale - pin.left, top + (row / mass) * scale - pin.top]
+        const off = [
+          left + (column / mass) * scale - pin.left,
+          top + (row / mass) * scale - pin.top,
+        ]
         expect(Math.hypot(...off)).toBeLessThan(CELL / 8)
       }),
       { ...SEEDED, numRuns: 20 },
@@ -222,7 +225,11 @@ describe('heat', () => {
     const places = fc.array(onScreen, { minLength: 8, maxLength: 8 })
     fc.assert(
       fc.property(places, fc.array(change, { minLength: 5 }), (places, changes) => {
-        const [glows, field, latest] = [new Glows(EASE_MS), new HeatField(CITY), new Map<number, Spot>()]
+        const [glows, field, latest] = [
+          new Glows(EASE_MS),
+          new HeatField(CITY),
+          new Map<number, Spot>(),
+        ]
         let now = 0
         for (const [park, count, pause] of changes) {
           const spot = spotAt(places[park] ?? [0, 0], count, park)
