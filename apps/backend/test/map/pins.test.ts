@@ -12,12 +12,13 @@ import {
   type Point,
 } from '@romp/shared'
 import { places } from '../../src/db/schema/places'
+import { savePlaces } from '../../src/services/places/store'
+import { WORLD } from '../support/parks'
 import { serverForFile } from '../support/use-server'
 
 const server = await serverForFile()
 const sam = await server.signUp()
 
-const WORLD = { west: -180, south: -90, east: 180, north: 90 }
 const around = ({ lat, lng }: Point, degrees: number): Area => ({
   west: lng - degrees,
   south: lat - degrees,
@@ -31,17 +32,15 @@ const total = (clusters: Cluster[], field: 'places' | 'dogs') =>
 
 /** More parks than are sent as pins, in a square a fifth of a degree across. One in ten is fenced. */
 async function crowd(corner: Point) {
-  const model = await server.addPlace({ kind: 'vet' })
   const rows = Array.from({ length: 400 }, (_, n) => ({
-    ...model,
+    name: `Park ${n}`,
     id: `crowd:${corner.lng}.${n}`,
     kind: 'park' as const,
     lat: corner.lat + Math.floor(n / 20) / 100,
     lng: ((corner.lng + (n % 20) / 100 + 540) % 360) - 180,
     fenced: n % 10 === 0,
   }))
-  await server.ctx.db.insert(places).values(rows)
-  return rows
+  return savePlaces(server.ctx, rows)
 }
 
 beforeEach(() => server.ctx.db.delete(places))

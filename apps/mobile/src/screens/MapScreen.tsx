@@ -9,6 +9,7 @@ import { MapFilters } from '@/components/map/MapFilters'
 import { MapLayers } from '@/components/map/MapLayers'
 import { MapNotices } from '@/components/map/MapNotices'
 import { PlaceSheet } from '@/components/map/sheet/PlaceSheet'
+import { TopFade } from '@/components/map/TopFade'
 import { useMapModel } from '@/components/map/use-map-model'
 import { space, themedStyles } from '@/theme'
 
@@ -32,6 +33,7 @@ export function MapScreen() {
     >
       <View style={styles.map}>
         <MapLayers map={map} />
+        <TopFade height={top + FILTERS + space.xl} />
         <View style={[styles.top, { top }]}>
           <MapFilters map={map} />
           <MapNotices map={map} />

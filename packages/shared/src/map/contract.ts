@@ -19,6 +19,8 @@ const pin = place.pick({
   lng: true,
   fenced: true,
   water: true,
+  hoursJson: true,
+  timeZone: true,
 })
 
 /** The places in one cell of the grid, at their mean position. */

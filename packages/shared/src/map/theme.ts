@@ -8,11 +8,13 @@ const light = {
   street: '#FFFFFF',
   road: '#FFFFFF',
   roadEdge: '#E0DCD2',
-  label: '#7C8088',
+  label: '#8A8E95',
   /** The dot that stands for the device. */
   you: '#1A73E8',
   youHalo: 'rgba(26, 115, 232, 0.18)',
   shadow: 'rgba(31, 41, 51, 0.22)',
+  /** Around what floats over the map, where a shadow alone would not show. */
+  rim: 'rgba(31, 41, 51, 0.04)',
 }
 
 export type MapColors = typeof light
@@ -25,10 +27,11 @@ const dark: MapColors = {
   street: '#29313C',
   road: '#36404D',
   roadEdge: '#1B212A',
-  label: '#808A96',
+  label: '#6F7985',
   you: '#58A6FF',
   youHalo: 'rgba(88, 166, 255, 0.22)',
   shadow: 'rgba(0, 0, 0, 0.5)',
+  rim: 'rgba(240, 246, 252, 0.16)',
 }
 
 export const mapPalettes = { light, dark }

@@ -21,8 +21,8 @@ interface Wanted extends Area {
   water?: boolean
 }
 
-const { id, kind, name, address, lat, lng, fenced, water } = places
-const pinColumns = { id, kind, name, address, lat, lng, fenced, water }
+const { id, kind, name, address, lat, lng, fenced, water, hoursJson, timeZone } = places
+const pinColumns = { id, kind, name, address, lat, lng, fenced, water, hoursJson, timeZone }
 
 const matching = (wanted: Wanted, table: typeof places | typeof placeCells) =>
   and(

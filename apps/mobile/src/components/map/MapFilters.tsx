@@ -1,12 +1,15 @@
 import { placeKind } from '@romp/shared'
 import Star from 'lucide-react-native/icons/star'
-import { ScrollView, View } from 'react-native'
-import { Chip, Row, SearchField } from '@/components/ui'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { Chip, Row, SearchField, Segmented } from '@/components/ui'
 import { radius, space, themedStyles } from '@/theme'
 import { KINDS } from './kinds'
-import { floating, mapColorsOf } from './map-colors'
+import { floating } from './map-colors'
 import { MapButton } from './MapButton'
 import type { MapModel } from './use-map-model'
+
+const KIND_OPTIONS = placeKind.options.map((value) => ({ value, label: KINDS[value].label }))
+const KINDS_WIDTH = 204
 
 const FEATURES = [
   ['fenced', 'Fenced'],
@@ -16,6 +19,7 @@ const FEATURES = [
 /** Search and the filters, floating over the top of the map. */
 export function MapFilters({ map }: { map: MapModel }) {
   const styles = useStyles()
+  const { fontScale } = useWindowDimensions()
   const { filter, favouritesOnly } = map
   return (
     <View style={styles.filters}>
@@ -46,31 +50,23 @@ export function MapFilters({ map }: { map: MapModel }) {
         style={styles.scroller}
         contentContainerStyle={styles.chips}
       >
-        <View role="radiogroup" aria-label="Show" style={styles.kinds}>
-          {placeKind.options.map((kind) => (
+        <View style={{ width: KINDS_WIDTH * fontScale }}>
+          <Segmented
+            label="Show"
+            options={KIND_OPTIONS}
+            value={filter.kind}
+            onChange={map.chooseKind}
+          />
+        </View>
+        {filter.kind === 'park' &&
+          FEATURES.map(([feature, label]) => (
             <Chip
-              key={kind}
-              role="radio"
-              label={KINDS[kind].label}
-              icon={kind === filter.kind ? KINDS[kind].icon : undefined}
-              selected={kind === filter.kind}
-              onPress={() => map.chooseKind(kind)}
+              key={feature}
+              label={label}
+              selected={!!filter[feature]}
+              onPress={() => map.toggleFeature(feature)}
             />
           ))}
-        </View>
-        {filter.kind === 'park' && (
-          <>
-            <View style={styles.divider} />
-            {FEATURES.map(([feature, label]) => (
-              <Chip
-                key={feature}
-                label={label}
-                selected={!!filter[feature]}
-                onPress={() => map.toggleFeature(feature)}
-              />
-            ))}
-          </>
-        )}
       </ScrollView>
     </View>
   )
@@ -87,7 +83,5 @@ const useStyles = themedStyles((colors) => ({
     ...floating(colors),
   },
   scroller: { alignSelf: 'flex-start', maxWidth: '100%' },
-  chips: { alignItems: 'center', gap: space.xs, paddingHorizontal: space.md },
-  kinds: { flexDirection: 'row', gap: space.xs },
-  divider: { width: 1, height: 20, backgroundColor: mapColorsOf(colors).label },
+  chips: { alignItems: 'center', gap: 6, paddingHorizontal: space.md },
 }))

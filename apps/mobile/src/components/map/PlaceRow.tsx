@@ -4,6 +4,7 @@ import TrendingDown from 'lucide-react-native/icons/trending-down'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import { memo } from 'react'
 import { StyleSheet } from 'react-native'
+import { OpenNow } from '@/components/places/OpenNow'
 import { Icon, Row, Stack, Text, Touchable } from '@/components/ui'
 import { formatDistance } from '@/lib/format'
 import { space } from '@/theme'
@@ -20,9 +21,10 @@ interface Props extends Reading {
 export const PlaceRow = memo(function PlaceRow(props: Props) {
   const { pin, metres, favourite, onPress, ...reading } = props
   const { trend } = reading
+  const isPark = pin.kind === 'park'
   const level = levelWords(reading)
   const distance = formatDistance(metres)
-  const facts = pin.kind === 'park' ? [pin.fenced && 'Fenced', pin.water && 'Water'] : [pin.address]
+  const facts = isPark ? [pin.fenced && 'Fenced', pin.water && 'Water'] : [pin.address]
   const label = spoken(
     pin.name,
     favourite && 'favourite',
@@ -34,7 +36,12 @@ export const PlaceRow = memo(function PlaceRow(props: Props) {
   const details = (trend ? [TREND_LABEL[trend]] : facts).filter(Boolean).join(' · ')
 
   return (
-    <Touchable wide aria-label={label} onPress={() => onPress(pin)} style={styles.row}>
+    <Touchable
+      wide
+      aria-label={isPark ? label : undefined}
+      onPress={() => onPress(pin)}
+      style={styles.row}
+    >
       <CountDisc kind={pin.kind} basis={reading.basis} count={reading.count} size={40} />
       <Stack grow gap="none">
         <Row gap="xs">
@@ -60,6 +67,7 @@ export const PlaceRow = memo(function PlaceRow(props: Props) {
             )}
           </Row>
         )}
+        {!isPark && <OpenNow place={pin} />}
       </Stack>
       <Text variant="small" color="textSecondary" style={styles.distance}>
         {distance}

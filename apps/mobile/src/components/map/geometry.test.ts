@@ -39,6 +39,8 @@ const pinAt = (point: Point, id: string | number): Pin => ({
   address: '',
   fenced: null,
   water: null,
+  hoursJson: null,
+  timeZone: 'UTC',
 })
 
 const CITY: MapView = { ...poseAt({ lat: 60, lng: 180 }, 13), ...PHONE }

@@ -7,6 +7,7 @@ export const mapColorsOf = (colors: Colors) =>
 export const useMapColors = () => mapColorsOf(useTheme().colors)
 
 /** Cards are flat everywhere else. What floats over the map needs an edge against any ground. */
-export const floating = (colors: Colors) => ({
-  boxShadow: `0 1px 5px ${mapColorsOf(colors).shadow}`,
-})
+export function floating(colors: Colors) {
+  const { rim, shadow } = mapColorsOf(colors)
+  return { boxShadow: `0 0 0 1px ${rim}, 0 1px 5px ${shadow}` }
+}

@@ -14,7 +14,7 @@ export interface MapChoices {
   search: string
 }
 
-export interface MapPlaces {
+interface MapPlaces {
   from: 'area' | 'search' | 'favourites'
   query: QueryState
   /** Undefined until they have come. */
@@ -25,6 +25,16 @@ export interface MapPlaces {
 }
 
 const MAX_RESULTS = 30
+
+/** A saved park comes with its name and position only. */
+const BARE_PARK = {
+  kind: 'park',
+  address: '',
+  fenced: null,
+  water: null,
+  hoursJson: null,
+  timeZone: 'UTC',
+} as const
 
 const asPlaces = (pins?: Pin[]) => pins && { pins, clusters: [], level: 0 }
 
@@ -52,13 +62,7 @@ export function useMapPlaces(camera: Camera, area: Area, choices: MapChoices, ac
     () =>
       saved.data?.items
         .filter((park) => park.favourite)
-        .map(({ place }): Pin => ({
-          kind: 'park',
-          address: '',
-          fenced: null,
-          water: null,
-          ...place,
-        })),
+        .map(({ place }): Pin => ({ ...BARE_PARK, ...place })),
     [saved.data],
   )
   const chosen = { area: undefined, search: search.data?.items, favourites }[from]

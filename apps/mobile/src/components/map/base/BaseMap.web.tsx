@@ -51,11 +51,7 @@ export function BaseMap({ camera, label, still, onPress, underlap = 0, children 
       >
         <div style={LAYERS}>{children}</div>
       </div>
-      {!!credit && (
-        <Text numberOfLines={1} style={[styles.credit, { bottom: underlap }]}>
-          {credit}
-        </Text>
-      )}
+      {!!credit && <Text style={[styles.credit, { bottom: underlap + 3 }]}>{credit}</Text>}
     </View>
   )
 }
@@ -73,7 +69,8 @@ const useStyles = themedStyles((colors) => ({
     maxWidth: '100%',
     paddingHorizontal: space.md,
     fontSize: 9,
-    lineHeight: 16,
+    lineHeight: 11,
+    textAlign: 'right',
     color: colors.textSecondary,
     ...halo(mapColorsOf(colors).land),
     pointerEvents: 'none',

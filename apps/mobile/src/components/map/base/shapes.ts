@@ -58,10 +58,15 @@ function shapesOf(geometry: Geometry | null): Shape[] {
   }
 }
 
+const LONGEST_LABEL = 20
+
+/** A census joins neighbourhoods, as in "Murray Hill-Kips Bay", and the map has room for one. */
+const firstName = (name: string) => (name.length > LONGEST_LABEL ? name.replace(/-.*/, '') : name)
+
 export function shapeLayerOf(role: LayerRole, { features }: FeatureCollection): ShapeLayer {
   const labels = features.flatMap(({ geometry, properties }) =>
     geometry?.type === 'Point' && typeof properties?.name === 'string'
-      ? [{ ...worldOf(geometry.coordinates), name: properties.name }]
+      ? [{ ...worldOf(geometry.coordinates), name: firstName(properties.name) }]
       : [],
   )
   return { role, labels, shapes: features.flatMap(({ geometry }) => shapesOf(geometry)) }

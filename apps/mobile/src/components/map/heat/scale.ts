@@ -15,10 +15,10 @@ export const colorOf = scaleLinear(
 ).clamp(true)
 
 /** In points, for the busiest park. */
-export const radiusAt = scaleLinear([4, 10, 13, 16], [22, 40, 74, 112]).clamp(true)
+export const radiusAt = scaleLinear([4, 10, 13, 16], [22, 40, 64, 104]).clamp(true)
 
 /** A park's share of that radius. */
-export const spreadOf = scaleLinear([0, 1, 5, 10], [0.4, 0.62, 0.88, 1]).clamp(true)
+export const spreadOf = scaleLinear([0, 1, 5, 10], [0.4, 0.64, 0.88, 1]).clamp(true)
 
 export interface HeatLook {
   dark: boolean
@@ -30,7 +30,7 @@ export const RAMP_LENGTH = 256
 
 /** Red, green, blue and opacity for each byte of strength. */
 export function rampOf({ dark, stale }: HeatLook): Uint8Array {
-  const opacity = scaleLinear([0, 0.3, 1], dark ? [0, 0.5, 0.92] : [0, 0.72, 0.88])
+  const opacity = scaleLinear([0, 0.3, 0.6, 1], dark ? [0, 0.36, 0.7, 0.92] : [0, 0.66, 0.72, 0.86])
   const shades = range(RAMP_LENGTH).flatMap((step) => {
     const strength = step / (RAMP_LENGTH - 1)
     const { r, g, b } = rgb(stale ? heatRamp.stale : colorOf(strengthOf.invert(strength)))

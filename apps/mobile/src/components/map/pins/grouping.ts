@@ -64,11 +64,16 @@ function merge(a: PinGroup, b: PinGroup): PinGroup {
   }
 }
 
+/** On a map of dog parks, "Tompkins Square Park Dog Run" is clear without its last words. */
+const shortName = (name: string) =>
+  name.replace(/(\S{4}) (dog (park|run|area)s?|off-leash area)$/i, '$1')
+
 function withNames(groups: PinGroup[], size: number): PinGroup[] {
   const taken = groups.map((group) => markerBox(group, 4))
   return groups.map((group) => {
-    const name = loneOf(group)?.name
-    if (name === undefined) return group
+    const lone = loneOf(group)
+    if (!lone) return group
+    const name = shortName(lone.name)
     const box = nameBox(group, name)
     if (taken.some((other) => other.at !== group && overlap(box, other, size))) return group
     taken.push(box)
