@@ -1,5 +1,5 @@
 /** @jest-environment ./test/skia-environment.js */
-import type { Area, Heat, Pin } from '@romp/shared'
+import { area, type Heat, type Pin } from '@romp/shared'
 import { Picture, Skia, type SkPicture } from '@shopify/react-native-skia'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native'
 import GoogleMap from 'react-native-maps'
@@ -53,10 +53,8 @@ async function openMap(answers: Answers = {}) {
       ...answers,
     },
   })
-  const watch = FakeWire.latest.sent.findLast((frame) => frame.type === 'watch.area')
-  const area: Area | undefined = watch
-  if (!area) throw new Error('The map watches no area')
-  await emit({ type: 'heat', ...heatOf(OAK, 3) }, { ...area, type: 'area', complete: true })
+  const watched = FakeWire.latest.sent.flatMap((frame) => area.safeParse(frame).data ?? [])
+  await emit({ type: 'heat', ...heatOf(OAK, 3) }, ...watched.map((each) => ({ ...each, type: 'area' as const, complete: true })))
   await screen.findByLabelText('Elm, No check-ins')
   return rendered
 }
