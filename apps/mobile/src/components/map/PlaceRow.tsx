@@ -3,13 +3,15 @@ import Star from 'lucide-react-native/icons/star'
 import TrendingDown from 'lucide-react-native/icons/trending-down'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { OpenNow } from '@/components/places/OpenNow'
 import { Icon, Row, Stack, Text, Touchable } from '@/components/ui'
 import { formatDistance } from '@/lib/format'
 import { space } from '@/theme'
 import { CountDisc } from './pins/CountDisc'
-import { levelWords, spoken, spokenReading, type Reading } from './reading'
+import { dogWords, levelWords, type Reading } from './reading'
+
+const DISC = 40
 
 interface Props extends Reading {
   pin: Pin
@@ -23,32 +25,23 @@ export const PlaceRow = memo(function PlaceRow(props: Props) {
   const { trend } = reading
   const isPark = pin.kind === 'park'
   const level = levelWords(reading)
-  const distance = formatDistance(metres)
+  const dogs = dogWords(reading)
   const facts = isPark ? [pin.fenced && 'Fenced', pin.water && 'Water'] : [pin.address]
-  const label = spoken(
-    pin.name,
-    favourite && 'favourite',
-    spokenReading(reading),
-    distance,
-    ...facts,
-  )
   // A trend says more than the amenities, and a narrow phone has room for only one of them.
   const details = (trend ? [TREND_LABEL[trend]] : facts).filter(Boolean).join(' · ')
 
   return (
-    <Touchable
-      wide
-      aria-label={isPark ? label : undefined}
-      onPress={() => onPress(pin)}
-      style={styles.row}
-    >
-      <CountDisc kind={pin.kind} basis={reading.basis} count={reading.count} size={40} />
+    <Touchable wide onPress={() => onPress(pin)} style={styles.row}>
       <Stack grow gap="none">
         <Row gap="xs">
           <Text bold numberOfLines={1}>
             {pin.name}
           </Text>
-          {favourite && <Icon icon={Star} size={14} color="link" filled />}
+          {favourite && (
+            <View role="img" aria-label="Favourite">
+              <Icon icon={Star} size={14} color="link" filled />
+            </View>
+          )}
         </Row>
         {!!(level || details) && (
           <Row gap="xs">
@@ -69,8 +62,12 @@ export const PlaceRow = memo(function PlaceRow(props: Props) {
         )}
         {!isPark && <OpenNow place={pin} />}
       </Stack>
+      {/* Seen first, but read out after the name. */}
+      <View role="img" aria-label={dogs} aria-hidden={!dogs} style={styles.disc}>
+        <CountDisc kind={pin.kind} basis={reading.basis} count={reading.count} size={DISC} />
+      </View>
       <Text variant="small" color="textSecondary" style={styles.distance}>
-        {distance}
+        {formatDistance(metres)}
       </Text>
     </Touchable>
   )
@@ -81,8 +78,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,
-    paddingHorizontal: space.lg,
+    minHeight: 64,
+    paddingLeft: space.lg + DISC + space.md,
+    paddingRight: space.lg,
     paddingVertical: 10,
   },
+  disc: { position: 'absolute', left: space.lg },
   distance: { flexShrink: 0 },
 })

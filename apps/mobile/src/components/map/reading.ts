@@ -1,4 +1,4 @@
-import { dogCountLabel, heatLevel, LEVEL_LABEL, TREND_LABEL, type Trend } from '@romp/shared'
+import { dogCountLabel, heatLevel, LEVEL_LABEL, type Trend } from '@romp/shared'
 
 /** Where the map's numbers come from: the socket, the device's cache, or past weeks. */
 export type Basis = 'live' | 'stale' | 'usual'
@@ -22,10 +22,3 @@ export function levelWords({ basis, count }: Reading): string {
 
 export const dogWords = ({ basis, count }: Reading) =>
   count ? `${basis === 'usual' ? 'about ' : ''}${dogCountLabel(count)}` : ''
-
-/** One phrase for a screen reader, without the parts that are empty. */
-export const spoken = (...parts: (string | false | null | undefined)[]) =>
-  parts.filter(Boolean).join(', ')
-
-export const spokenReading = (reading: Reading) =>
-  spoken(levelWords(reading), dogWords(reading), reading.trend && TREND_LABEL[reading.trend])

@@ -13,16 +13,19 @@ export function Pinned({ camera, at: { x, y }, label, onPress, children }: Pinne
     if (holder.current) return keepPinned(holder.current, camera, { x, y })
   }, [camera, x, y])
 
+  const mark = (
+    <View role="img" aria-label={label} aria-hidden={!label} style={styles.mark}>
+      {children}
+    </View>
+  )
   return (
     <div ref={holder} style={HOLDER}>
       {onPress ? (
-        <Touchable aria-label={label} onPress={onPress} style={styles.target}>
-          {children}
+        <Touchable onPress={onPress} style={styles.target}>
+          {mark}
         </Touchable>
       ) : (
-        <View role="img" aria-label={label} aria-hidden={!label} style={styles.mark}>
-          {children}
-        </View>
+        mark
       )}
     </div>
   )
@@ -37,9 +40,12 @@ const HOLDER: CSSProperties = {
   willChange: 'transform',
 }
 
-const box = { width: TOUCH_TARGET, height: TOUCH_TARGET, alignItems: 'center' } as const
-
 const styles = StyleSheet.create({
-  target: { ...box, pointerEvents: 'auto' },
-  mark: { ...box, justifyContent: 'center' },
+  target: { pointerEvents: 'auto' },
+  mark: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
 })

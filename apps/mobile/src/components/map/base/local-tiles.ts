@@ -25,7 +25,8 @@ export class LocalTiles extends GridLayer {
   protected override createTile(tile: Tile) {
     const canvas = document.createElement('canvas')
     canvas.width = canvas.height = SIDE * DENSITY
-    const pen = canvas.getContext('2d')
+    // Keeps the drawing off the GPU, which is slow at thousands of thin lines.
+    const pen = canvas.getContext('2d', { willReadFrequently: true })
     if (!pen) return canvas
     const labels = this.labels.get(tile.z) ?? labelsAt(tile.z, this.layers)
     this.labels.set(tile.z, labels)

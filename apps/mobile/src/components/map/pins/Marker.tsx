@@ -11,7 +11,7 @@ import type { Camera } from '../camera'
 import { halo } from '../halo'
 import { KINDS } from '../kinds'
 import { floating, mapColorsOf } from '../map-colors'
-import { dogWords, spoken, spokenReading, type Reading } from '../reading'
+import { dogWords, levelWords, type Reading } from '../reading'
 import { CountDisc } from './CountDisc'
 import { Dot } from './Dot'
 import { loneOf, NAME_BOX, type PinGroup } from './grouping'
@@ -24,6 +24,8 @@ interface Props extends Pick<Reading, 'basis' | 'count'> {
   onPress?: (group: PinGroup) => void
 }
 
+const spoken = (...parts: (string | false | undefined)[]) => parts.filter(Boolean).join(', ')
+
 const short = (count: number) => (count < 1000 ? `${count}` : `${Math.round(count / 1000)}k`)
 
 /** Its props are plain values, so a change at one park redraws one marker. */
@@ -31,9 +33,10 @@ export const Marker = memo(function Marker(props: Props) {
   const { camera, group, kind, basis, count, favourite, onPress } = props
   const styles = useStyles()
   const pin = loneOf(group)
+  const dogs = dogWords({ basis, count })
   const label = pin
-    ? spoken(pin.name, favourite && 'favourite', spokenReading({ basis, count }))
-    : spoken(plural(group.places, kind), dogWords({ basis, count }), 'zoom in')
+    ? spoken(pin.name, favourite && 'favourite', levelWords({ basis, count }), dogs)
+    : spoken(plural(group.places, kind), dogs, 'zoom in')
 
   return (
     <Pinned
