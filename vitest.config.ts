@@ -20,7 +20,7 @@ export default defineConfig({
           exclude: [OPERATIONS],
         },
       },
-      { extends: true, test: { name: 'operations', include: [OPERATIONS] } },
+      { extends: true, test: { name: 'operations', include: [OPERATIONS], testTimeout: 600_000 } },
     ],
   },
 })
