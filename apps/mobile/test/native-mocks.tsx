@@ -7,10 +7,19 @@ Object.assign(globalThis, { WebSocket: FakeWire })
 jest.mock('react-native-worklets', () =>
   jest.requireActual<object>('react-native-worklets/lib/module/mock'),
 )
-jest.mock('react-native-reanimated', () => ({
-  ...jest.requireActual<object>('react-native-reanimated/mock'),
-  useReducedMotion: () => false,
-}))
+jest.mock('react-native-reanimated', () => {
+  const { useState } = jest.requireActual<typeof import('react')>('react')
+  const mock = jest.requireActual<Record<'useSharedValue', (start: unknown) => object>>(
+    'react-native-reanimated/mock',
+  )
+  const { useSharedValue: makeValue } = mock
+  return {
+    ...mock,
+    useReducedMotion: () => false,
+    // The library's mock makes a new value at every render.
+    useSharedValue: (start: unknown) => useState(() => makeValue(start))[0],
+  }
+})
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,

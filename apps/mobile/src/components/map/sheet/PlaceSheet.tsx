@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list'
 import { useEffect, useRef, useState } from 'react'
-import { View } from 'react-native'
+import { FlatList, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { optionsOf, Segmented } from '@/components/ui'
@@ -29,7 +28,7 @@ export function PlaceSheet({ map, low, high }: { map: MapModel; low: number; hig
   const [order, setOrder] = useState<Order>('nearest')
   const listing = useListing(map, order)
   const { drag, toggle, style } = useSheetDrag({ low, high, open, onChange })
-  const list = useRef<FlashListRef<Listed>>(null)
+  const list = useRef<FlatList<Listed>>(null)
 
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false })
@@ -50,7 +49,8 @@ export function PlaceSheet({ map, low, high }: { map: MapModel; low: number; hig
               <Segmented label="Sort by" options={ORDERS} value={order} onChange={setOrder} />
             </View>
           )}
-          <FlashList
+          {/* Not FlashList, whose reused rows a screen reader meets out of order. */}
+          <FlatList
             ref={list}
             data={listing.loaded ? listing.rows : []}
             keyExtractor={(row) => row.pin.id}
@@ -71,7 +71,8 @@ export function PlaceSheet({ map, low, high }: { map: MapModel; low: number; hig
                 <QueryPending query={map.query} />
               )
             }
-            maintainVisibleContentPosition={{ disabled: true }}
+            windowSize={7}
+            scrollEventThrottle={50}
             keyboardShouldPersistTaps="handled"
             automaticallyAdjustKeyboardInsets
             // Reaching for more rows is a wish to see them.
