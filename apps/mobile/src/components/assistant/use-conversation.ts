@@ -27,7 +27,8 @@ export function useConversation(dogId: string | undefined) {
   const asking = useMutation({
     mutationFn: (body: QuestionInput) =>
       request('askAssistant', { body }, { timeoutMs: LONGEST_ANSWER_WAIT_MS + 5 * SECOND }),
-    onSettled: () => invalidate('listAssistantMessages', 'getQuestionAllowance'),
+    // Not awaited: the answer must be known before the history lists it, or it would show twice.
+    onSettled: () => void invalidate('listAssistantMessages', 'getQuestionAllowance'),
   })
   const clearing = useWrite('clearAssistantMessages', {
     onSuccess: () => asking.reset(),
