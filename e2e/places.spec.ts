@@ -24,6 +24,6 @@ test("a vet's page says whether it is open, and stays readable offline", async (
 
   await page.waitForLoadState('networkidle')
   await page.context().setOffline(true)
-  await expect(page.getByText(/may be stale/)).toBeVisible()
+  await expect(page.getByRole('status').getByText(/may be stale/)).toBeVisible()
   await expect(page.getByText('12 Avenue A, New York, NY')).toBeVisible()
 })

@@ -11,7 +11,7 @@ import { outlineHolds } from '../../src/services/places/shapes'
 import { serverForFile } from '../support/use-server'
 import { planOf } from './support'
 
-/** Publishers' own files, which their licences keep out of this repository. */
+/** Publishers' own files, kept beside the repository. Without them their tests are not defined. */
 const DATA = path.join(shipped.root, '../shared/data')
 
 const server = await serverForFile()
