@@ -1,1 +1,4 @@
-export const useUnreadCount = (): number => 0
+import { useKnownThreads } from './api/threads'
+
+export const useUnreadCount = () =>
+  useKnownThreads().reduce((sum, { unreadCount }) => sum + unreadCount, 0)

@@ -1,12 +1,13 @@
+import { ChatScreen } from '@/screens/ChatScreen'
+import { InboxScreen } from '@/screens/InboxScreen'
 import type { ScreenTable, Tab } from '../types'
-import { UnbuiltScreen } from '../UnbuiltScreen'
 
 export type ChatParams = {
   Chat: { threadId: string }
 }
 
 export const chatScreens: ScreenTable<keyof ChatParams> = {
-  Chat: { component: UnbuiltScreen, title: 'Chat', path: 'chat/:threadId' },
+  Chat: { component: ChatScreen, title: 'Chat', path: 'chat/:threadId' },
 }
 
-export const inboxTab: Tab = { component: UnbuiltScreen }
+export const inboxTab: Tab = { component: InboxScreen }
