@@ -41,7 +41,7 @@ export function AddParkScreen({ route }: ScreenProps<'AddPark'>) {
         control={control}
         name="name"
         label="Name"
-        help="Everyone will see it, so add only places that are open to all."
+        help="Everyone will see it, so add public places only."
         autoCapitalize="words"
       />
       <PinPicker label="Where is it?" value={pin} onChange={movePin}>

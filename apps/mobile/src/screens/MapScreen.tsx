@@ -16,6 +16,10 @@ import { space, themedStyles } from '@/theme'
 /** The lowered sheet: its header, the sort order and one row. */
 const PEEK = 192
 
+/** On a screen shorter than this, it keeps to its header unless it has something to offer. */
+const SHORT_SCREEN = 560
+const HEADER = 76
+
 /** The search box and the chips, which the raised sheet leaves in sight. */
 const FILTERS = 106
 
@@ -25,13 +29,15 @@ export function MapScreen() {
   const { top } = useSafeAreaInsets()
   const window = useWindowDimensions()
   const [height, setHeight] = useState(window.height)
+  const peeks = height >= SHORT_SCREEN || map.usualTime || !map.places?.pins.length
+  const low = peeks ? PEEK : HEADER
 
   return (
     <View
       style={styles.screen}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setHeight(layout.height)}
     >
-      <View style={styles.map}>
+      <View style={{ flex: 1, marginBottom: low }}>
         <MapLayers map={map} />
         <TopFade height={top + FILTERS + space.xl} />
         <View style={[styles.top, { top }]}>
@@ -40,17 +46,16 @@ export function MapScreen() {
         </View>
         <View style={styles.bottom}>
           <MapButton icon={LocateFixed} label="Near me" onPress={map.goNearMe} />
-          {map.counts && <Legend />}
+          {map.counts && map.counts.basis !== 'stale' && <Legend />}
         </View>
       </View>
-      <PlaceSheet map={map} low={PEEK} high={Math.max(PEEK, height - top - FILTERS)} />
+      <PlaceSheet map={map} low={low} high={Math.max(PEEK, height - top - FILTERS)} />
     </View>
   )
 }
 
 const useStyles = themedStyles((colors) => ({
   screen: { flex: 1, overflow: 'hidden', backgroundColor: mapColorsOf(colors).land },
-  map: { flex: 1, marginBottom: PEEK },
   top: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   // High enough to clear the map's credit, and Google's logo on a phone.
   bottom: {

@@ -8,7 +8,7 @@ const light = {
   street: '#FFFFFF',
   road: '#FFFFFF',
   roadEdge: '#E0DCD2',
-  label: '#8A8E95',
+  label: '#9A9DA3',
   /** The dot that stands for the device. */
   you: '#1A73E8',
   youHalo: 'rgba(26, 115, 232, 0.18)',
@@ -27,7 +27,7 @@ const dark: MapColors = {
   street: '#29313C',
   road: '#36404D',
   roadEdge: '#1B212A',
-  label: '#6F7985',
+  label: '#636D79',
   you: '#58A6FF',
   youHalo: 'rgba(88, 166, 255, 0.22)',
   shadow: 'rgba(0, 0, 0, 0.5)',

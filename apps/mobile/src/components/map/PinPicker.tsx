@@ -82,6 +82,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     pointerEvents: 'none',
   },
-  stem: { width: 3, height: STEM, borderRadius: 2, backgroundColor: colors.text },
+  stem: { marginTop: -1, width: 3, height: STEM, borderRadius: 2, backgroundColor: colors.text },
   locate: { position: 'absolute', top: space.sm, right: space.sm },
 }))

@@ -89,7 +89,7 @@ describe('views', () => {
       { lat: 60, lng: 10 },
       { lat: 60, lng: 10.36 },
     ]
-    const view = { ...frameAround(here, [park], PHONE), ...PHONE }
+    const view = { ...frameAround(here, [pinAt(park, 1)], PHONE), ...PHONE }
     expect(view).toMatchObject(toWorld(here))
     expect(inView(view, toWorld(park))).toBe(true)
   })

@@ -29,14 +29,23 @@ export function CountDisc({ kind, basis, count, size, style }: Props) {
     last.current = count
   }, [count, scale, still])
 
-  const fill = !!count && { backgroundColor: basis === 'stale' ? heatRamp.stale : colorOf(count) }
+  // A usual count is a ring, so that it is never taken for a live one.
+  const hollow = basis === 'usual'
+  const color = basis === 'stale' ? heatRamp.stale : colorOf(count ?? 0)
+  const fill =
+    !!count && (hollow ? { borderColor: color, borderWidth: 4 } : { backgroundColor: color })
   return (
     <Animated.View
       style={[styles.disc, { width: size, height: size, transform: [{ scale }] }, style, fill]}
     >
       {count ? (
-        <Text variant="small" allowFontScaling={false} numberOfLines={1} style={styles.count}>
-          {count > 99 ? '99+' : `${basis === 'usual' ? '~' : ''}${count}`}
+        <Text
+          variant="small"
+          allowFontScaling={false}
+          numberOfLines={1}
+          style={[styles.count, !hollow && styles.onHeat]}
+        >
+          {count > 99 ? '99+' : count}
         </Text>
       ) : (
         <Icon icon={KINDS[kind].icon} size={Math.round(size * 0.48)} color="textSecondary" />
@@ -52,5 +61,6 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.pill,
     backgroundColor: colors.tint,
   },
-  count: { color: heatRamp.label, fontWeight: '700', fontVariant: ['tabular-nums'] },
+  onHeat: { color: heatRamp.label },
+  count: { fontWeight: '700', fontVariant: ['tabular-nums'] },
 }))

@@ -75,9 +75,13 @@ function Bubble({ group: { places }, kind, basis, count }: Props) {
       <View style={styles.bubble}>
         {!!count && (
           <View style={styles.dogs}>
-            <Icon icon={PawPrint} size={12} color={basis === 'stale' ? ink : 'link'} filled />
+            <Icon
+              icon={PawPrint}
+              size={12}
+              color={basis === 'stale' ? ink : 'link'}
+              filled={basis !== 'usual'}
+            />
             <Text color={ink} allowFontScaling={false} style={styles.total}>
-              {basis === 'usual' && '~'}
               {short(count)}
             </Text>
           </View>

@@ -5,7 +5,7 @@ import { useHeatStore } from '@/store/heat'
 import type { Camera } from '../camera'
 import { clusterCounter, readingOf, type CountSource } from '../counts'
 import { useRestingView } from '../use-camera'
-import { groupPins, loneOf, type PinGroup } from './grouping'
+import { groupingZoom, groupPins, loneOf, type PinGroup } from './grouping'
 import { Marker } from './Marker'
 
 interface Props {
@@ -18,12 +18,9 @@ interface Props {
   onPress?: (group: PinGroup) => void
 }
 
-/** Markers regroup at steps of zoom, and not for each small pinch. */
-const ZOOM_STEP = 0.25
-
 export function PinLayer({ camera, kind, places, counts, favourites, onPress }: Props) {
   useHeatStore((heat) => heat.revision)
-  const zoom = Math.floor(useRestingView(camera).zoom / ZOOM_STEP + 0.01) * ZOOM_STEP
+  const zoom = groupingZoom(useRestingView(camera).zoom)
   const { pins, clusters, level } = places
   const groups = useMemo(
     () => groupPins(clusters.length > 0 ? [] : pins, clusters, zoom),

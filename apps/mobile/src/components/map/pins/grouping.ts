@@ -81,6 +81,10 @@ function withNames(groups: PinGroup[], size: number): PinGroup[] {
   })
 }
 
+/** Markers regroup at steps of zoom, and not for each small pinch. */
+export const ZOOM_STEP = 0.25
+export const groupingZoom = (zoom: number) => Math.floor(zoom / ZOOM_STEP + 0.01) * ZOOM_STEP
+
 /** Merges what would overlap at this zoom. Counts play no part, so a check-in never moves a marker. */
 export function groupPins(pins: Pin[], clusters: Cluster[], zoom: number): PinGroup[] {
   const size = worldSize(zoom)
