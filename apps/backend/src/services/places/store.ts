@@ -11,7 +11,7 @@ type Needed = 'id' | 'kind' | 'name' | 'lat' | 'lng'
 /** A whole place: what is left out is saved as unknown. */
 export type PlaceToSave = Pick<PlaceRow, Needed> & Partial<PlaceRow>
 
-export const UNKNOWN_FACTS = {
+const UNKNOWN_FACTS = {
   address: '',
   city: '',
   state: '',

@@ -13,7 +13,7 @@ import { packLayer, showCityMap } from './basemap'
 import { readCityFile, type CityFile } from './city-file'
 import { readLayer, seaOver } from './layers'
 
-export interface LoadedCity {
+interface LoadedCity {
   name: string
   centre: Point
   photosDir?: string

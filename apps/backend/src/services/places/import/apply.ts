@@ -25,7 +25,7 @@ export interface ImportResult {
   skipped: number
 }
 
-export interface ApplyOptions {
+interface ApplyOptions {
   /** Counts what would happen, and writes nothing. */
   dryRun?: boolean
   onProgress?: (done: number, total: number) => void

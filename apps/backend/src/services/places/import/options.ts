@@ -2,7 +2,7 @@ import type { PlaceKind } from '@romp/shared'
 import { OperatorError } from '../../../runtime/operator-error'
 
 export const MAX_FILE_BYTES = 128 * 1024 * 1024
-export const MAX_ROWS = 500_000
+const MAX_ROWS = 500_000
 
 export interface ImportOptions {
   /** Names the source, unless `source` does, and may hint at the kind. */

@@ -4,7 +4,7 @@ import { overpassRows } from './read-overpass'
 import { cellsOf, type Row, type Table } from './table'
 
 /** The name of a feature's own id among its properties. */
-export const FEATURE_ID = 'feature id'
+const FEATURE_ID = 'feature id'
 
 const feature = z.object({
   id: z.unknown().optional(),

@@ -6,7 +6,7 @@ import { places } from '../../../db/schema/places'
 import { asMeant, asTyped, type Term } from './vocabulary'
 import { wordsOf } from './words'
 
-export interface PlaceSearch {
+interface PlaceSearch {
   /** Without one, places come in no particular order. */
   from?: Point
   q?: string
