@@ -20,9 +20,8 @@ class Activity {
 
   constructor(private readonly ctx: Context) {}
 
-  /** Stamps a person as active now. It costs no query. */
-  ping(userId: string): void {
-    const at = this.ctx.clock.now().getTime()
+  /** Stamps a person as active. It costs no query. */
+  ping(userId: string, at = this.ctx.clock.now().getTime()): void {
     this.unsaved.set(userId, Math.max(at, this.unsaved.get(userId) ?? 0))
     personPinged.publish(this.ctx, { userId, at })
   }

@@ -3,12 +3,11 @@ import type { ReportInput } from '@romp/shared'
 import type { Context } from '../../context'
 import { only } from '../../db/rows'
 import { reports } from '../../db/schema/reports'
-import { invalid, notFound } from '../../errors'
+import { invalid } from '../../errors'
 import { evidenceOf } from './evidence'
 
 export async function addReport(ctx: Context, reporterId: string, input: ReportInput) {
-  const evidence = await evidenceOf[input.targetType]?.(ctx, reporterId, input.targetId)
-  if (!evidence) throw notFound('item')
+  const evidence = await evidenceOf[input.targetType](ctx, reporterId, input.targetId)
   if (evidence.authorId === reporterId) throw invalid('targetId', 'You cannot report yourself')
   return only(
     await ctx.db
