@@ -5,6 +5,7 @@ import TrendingUp from 'lucide-react-native/icons/trending-up'
 import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { OpenNow } from '@/components/places/OpenNow'
+import { KIND_LABEL } from '@/components/places/words'
 import { Icon, Row, Stack, Text, Touchable } from '@/components/ui'
 import { formatDistance } from '@/lib/format'
 import { space } from '@/theme'
@@ -26,7 +27,9 @@ export const PlaceRow = memo(function PlaceRow(props: Props) {
   const isPark = pin.kind === 'park'
   const level = levelWords(reading)
   const dogs = dogWords(reading)
-  const facts = isPark ? [pin.fenced && 'Fenced', pin.water && 'Water'] : [pin.address]
+  const facts = isPark
+    ? [pin.fenced && 'Fenced', pin.water && 'Water']
+    : [pin.address || KIND_LABEL[pin.kind]]
   // A trend says more than the amenities, and a narrow phone has room for only one of them.
   const details = (trend ? [TREND_LABEL[trend]] : facts).filter(Boolean).join(' · ')
 
@@ -43,32 +46,30 @@ export const PlaceRow = memo(function PlaceRow(props: Props) {
             </View>
           )}
         </Row>
-        {!!(level || details) && (
-          <Row gap="xs">
-            <Text variant="small" color="textSecondary" numberOfLines={1}>
-              <Text variant="small" color={reading.count ? 'text' : 'textSecondary'}>
-                {level}
-              </Text>
-              {level && details ? ` · ${details}` : details}
+        <Row gap="xs">
+          <Text variant="small" color="textSecondary" numberOfLines={1}>
+            <Text variant="small" color={reading.count ? 'text' : 'textSecondary'}>
+              {level}
             </Text>
-            {!!trend && (
-              <Icon
-                icon={trend === 'filling' ? TrendingUp : TrendingDown}
-                size={14}
-                color="textSecondary"
-              />
-            )}
-          </Row>
-        )}
+            {level && details ? ` · ${details}` : details}
+          </Text>
+          {!!trend && (
+            <Icon
+              icon={trend === 'filling' ? TrendingUp : TrendingDown}
+              size={14}
+              color="textSecondary"
+            />
+          )}
+          <Text variant="small" color="textSecondary" style={styles.distance}>
+            {formatDistance(metres)}
+          </Text>
+        </Row>
         {!isPark && <OpenNow place={pin} />}
       </Stack>
       {/* Seen first, but read out after the name. */}
       <View role="img" aria-label={dogs} aria-hidden={!dogs} style={styles.disc}>
         <CountDisc kind={pin.kind} basis={reading.basis} count={reading.count} size={DISC} />
       </View>
-      <Text variant="small" color="textSecondary" style={styles.distance}>
-        {formatDistance(metres)}
-      </Text>
     </Touchable>
   )
 })
@@ -77,12 +78,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
     minHeight: 64,
     paddingLeft: space.lg + DISC + space.md,
     paddingRight: space.lg,
     paddingVertical: 10,
   },
   disc: { position: 'absolute', left: space.lg },
-  distance: { flexShrink: 0 },
+  distance: { flexShrink: 0, marginLeft: 'auto', paddingLeft: space.sm },
 })

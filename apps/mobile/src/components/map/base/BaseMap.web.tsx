@@ -3,7 +3,7 @@ import type { Map as LeafletMap, LeafletMouseEvent } from 'leaflet'
 import { useEffect, useEffectEvent, useRef, useState, type CSSProperties } from 'react'
 import { View } from 'react-native'
 import { Text } from '@/components/ui'
-import { space, themedStyles } from '@/theme'
+import { themedStyles } from '@/theme'
 import { halo } from '../halo'
 import { mapColorsOf, useMapColors } from '../map-colors'
 import { openLeafletMap } from './leaflet-map'
@@ -67,7 +67,7 @@ const useStyles = themedStyles((colors) => ({
     position: 'absolute',
     right: 0,
     maxWidth: '100%',
-    paddingHorizontal: space.md,
+    paddingHorizontal: 6,
     fontSize: 9,
     lineHeight: 11,
     textAlign: 'right',

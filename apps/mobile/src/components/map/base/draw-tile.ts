@@ -13,7 +13,7 @@ const BLEED = 24
 
 const LABEL_FROM_ZOOM = 12
 const LABEL_ROOM = { width: 170, height: 120 }
-const LABEL_FONT = '600 9.5px system-ui, sans-serif'
+const LABEL_FONT = '600 8.5px system-ui, sans-serif'
 
 function trace(pen: CanvasRenderingContext2D, { parts }: Shape, { x, y, z }: Tile, turn: number) {
   const size = worldSize(z)

@@ -15,7 +15,7 @@ export const colorOf = scaleLinear(
 ).clamp(true)
 
 /** In points, for the busiest park. */
-export const radiusAt = scaleLinear([4, 10, 13, 16], [22, 40, 64, 104]).clamp(true)
+export const radiusAt = scaleLinear([4, 10, 13, 16], [36, 40, 64, 104]).clamp(true)
 
 /** A park's share of that radius. */
 export const spreadOf = scaleLinear([0, 1, 5, 10], [0.4, 0.64, 0.88, 1]).clamp(true)

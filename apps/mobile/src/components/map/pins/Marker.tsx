@@ -58,8 +58,13 @@ export const Marker = memo(function Marker(props: Props) {
         </View>
       )}
       {!!group.name && (
-        <Text center numberOfLines={2} allowFontScaling={false} style={styles.name}>
-          {group.name}
+        <Text
+          center
+          numberOfLines={2}
+          allowFontScaling={false}
+          style={[styles.name, styles[group.name.side]]}
+        >
+          {group.name.text}
         </Text>
       )}
     </Pinned>
@@ -112,7 +117,6 @@ const useStyles = themedStyles((colors) => ({
   },
   name: {
     position: 'absolute',
-    top: TOUCH_TARGET / 2 + NAME_BOX.below,
     left: (TOUCH_TARGET - NAME_BOX.width) / 2,
     width: NAME_BOX.width,
     maxWidth: NAME_BOX.width,
@@ -121,6 +125,8 @@ const useStyles = themedStyles((colors) => ({
     fontWeight: '600',
     ...halo(mapColorsOf(colors).land),
   },
+  under: { top: TOUCH_TARGET / 2 + NAME_BOX.gap },
+  over: { bottom: TOUCH_TARGET / 2 + NAME_BOX.gap },
   bubbleRoom: { width: 96, alignItems: 'center', pointerEvents: 'box-none' },
   bubble: {
     alignItems: 'center',

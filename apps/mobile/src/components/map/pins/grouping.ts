@@ -1,21 +1,23 @@
 import { cellKey, eastOf, toWorld, type Cluster, type Pin, type WorldPoint } from '@romp/shared'
 import { worldSize } from '../view'
 
+type Side = 'under' | 'over'
+
 /** What one marker stands for: a place, or several that would overlap. */
 export interface PinGroup extends WorldPoint {
   key: string
   places: number
   pins: Pin[]
   clusters: Cluster[]
-  /** The place's name, when there is room for it under the marker. */
-  name?: string
+  /** The place's name, when there is room for it under the marker or over it. */
+  name?: { text: string; side: Side }
 }
 
 /** In points. No two markers come closer than their touch targets allow. */
 const HEIGHT = 44
 const widthOf = (group: PinGroup) => (loneOf(group) ? 44 : 60)
 
-export const NAME_BOX = { width: 104, lineHeight: 13, below: 18 }
+export const NAME_BOX = { width: 104, lineHeight: 13, gap: 18 }
 const LETTER_WIDTH = 6.2
 const NAMES_FROM_ZOOM = 12
 
@@ -45,11 +47,14 @@ const markerBox = (at: PinGroup, slack = 0): Box => ({
   bottom: HEIGHT / 2 - slack,
 })
 
-function nameBox(at: PinGroup, name: string): Box {
-  const { width, lineHeight, below } = NAME_BOX
-  const length = name.length * LETTER_WIDTH
-  const lines = length > width ? 2 : 1
-  return { at, width: Math.min(length, width), top: below, bottom: below + lines * lineHeight }
+function nameBox(at: PinGroup, text: string, side: Side): Box {
+  const { lineHeight, gap } = NAME_BOX
+  const length = text.length * LETTER_WIDTH
+  const width = Math.min(length, NAME_BOX.width)
+  const reach = gap + (length > width ? 2 : 1) * lineHeight
+  return side === 'under'
+    ? { at, width, top: gap, bottom: reach }
+    : { at, width, top: -reach, bottom: -gap }
 }
 
 function merge(a: PinGroup, b: PinGroup): PinGroup {
@@ -73,11 +78,14 @@ function withNames(groups: PinGroup[], size: number): PinGroup[] {
   return groups.map((group) => {
     const lone = loneOf(group)
     if (!lone) return group
-    const name = shortName(lone.name)
-    const box = nameBox(group, name)
-    if (taken.some((other) => other.at !== group && overlap(box, other, size))) return group
-    taken.push(box)
-    return { ...group, name }
+    const text = shortName(lone.name)
+    for (const side of ['under', 'over'] as const) {
+      const box = nameBox(group, text, side)
+      if (taken.some((other) => other.at !== group && overlap(box, other, size))) continue
+      taken.push(box)
+      return { ...group, name: { text, side } }
+    }
+    return group
   })
 }
 
