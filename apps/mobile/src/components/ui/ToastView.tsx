@@ -1,10 +1,12 @@
 import { SECOND } from '@romp/shared'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import X from 'lucide-react-native/icons/x'
 import { useEffect } from 'react'
 import { AccessibilityInfo, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { COLUMN_WIDTH, radius, space, themedStyles } from '@/theme'
 import { Icon } from './Icon'
+import { IconButton } from './IconButton'
 import { Stack } from './Layout'
 import { useOverlays, type Toast } from './overlays'
 import { Text } from './Text'
@@ -53,9 +55,18 @@ export function ToastView({ toast }: { toast: Toast }) {
       style={[styles.place, !onPress && styles.inert, { top: insets.top + BELOW_HEADER }]}
     >
       {onPress ? (
-        <Touchable wide onPress={open} style={styles.toast}>
-          {content}
-        </Touchable>
+        <View style={styles.toast}>
+          <Touchable wide onPress={open} style={styles.link}>
+            {content}
+          </Touchable>
+          <IconButton
+            icon={X}
+            label="Close this banner"
+            color="page"
+            onPress={dismiss}
+            style={styles.close}
+          />
+        </View>
       ) : (
         <View style={styles.toast}>{content}</View>
       )}
@@ -65,6 +76,8 @@ export function ToastView({ toast }: { toast: Toast }) {
 
 const useStyles = themedStyles((colors) => ({
   place: { position: 'absolute', left: space.lg, right: space.lg, alignItems: 'center' },
+  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  close: { marginHorizontal: -space.md },
   inert: { pointerEvents: 'none' },
   toast: {
     width: '100%',
