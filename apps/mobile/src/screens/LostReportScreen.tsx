@@ -1,3 +1,5 @@
+import { useState } from 'react'
+import { ReportSheet } from '@/components/chat/ReportSheet'
 import { ReportMainAction, ReportMenu } from '@/components/rescue/ReportActions'
 import { ReportDetails } from '@/components/rescue/ReportDetails'
 import { QueryView, Screen, Skeleton } from '@/components/ui'
@@ -13,15 +15,20 @@ export function LostReportScreen({ route }: ScreenProps<'LostReport'>) {
     { persist: true, staleTime: 0 },
   )
   const report = isGone(query.error) ? undefined : query.data
+  const [flagging, setFlagging] = useState(false)
   return (
     <Screen
       title={report && (report.type === 'lost' ? 'Lost dog' : 'Found dog')}
-      actions={report ? <ReportMenu report={report} /> : null}
+      actions={report ? <ReportMenu report={report} onFlag={() => setFlagging(true)} /> : null}
       footer={report && <ReportMainAction report={report} />}
     >
       <QueryView query={query} skeleton={<Skeleton height={260} />}>
         {(report) => <ReportDetails report={report} />}
       </QueryView>
+      <ReportSheet
+        target={flagging ? { targetType: 'lost_report', targetId: reportId } : null}
+        onClose={() => setFlagging(false)}
+      />
     </Screen>
   )
 }

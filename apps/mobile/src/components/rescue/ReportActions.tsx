@@ -1,6 +1,7 @@
 import { lostDogLabel, PRODUCT_NAME, type LostReport, type LostReportState } from '@romp/shared'
 import Archive from 'lucide-react-native/icons/archive'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
+import Flag from 'lucide-react-native/icons/flag'
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake'
 import ImageIcon from 'lucide-react-native/icons/image'
 import Pencil from 'lucide-react-native/icons/pencil'
@@ -36,7 +37,7 @@ function useStateChange({ id }: LostReport) {
 }
 
 /** The header's buttons. */
-export function ReportMenu({ report }: { report: LostReport }) {
+export function ReportMenu({ report, onFlag }: { report: LostReport; onFlag: () => void }) {
   const navigation = useAppNavigation()
   const isMine = useMe().id === report.posterId
   const [photo] = report.photos
@@ -67,6 +68,7 @@ export function ReportMenu({ report }: { report: LostReport }) {
           onPress: () => state.set('closed'),
         },
       isMine && { label: 'Delete', icon: Trash, danger: true, onPress: remove },
+      !isMine && { label: 'Report a problem', icon: Flag, onPress: onFlag },
     ])
 
   return (
