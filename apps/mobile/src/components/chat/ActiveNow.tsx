@@ -15,11 +15,7 @@ const Face = memo(function Face({ thread: { id, peer } }: { thread: Thread }) {
   const styles = useStyles()
   const navigation = useAppNavigation()
   return (
-    <Touchable
-      aria-label={`Chat with ${peer.displayName}, active now`}
-      onPress={() => navigation.navigate('Chat', { threadId: id })}
-      style={styles.face}
-    >
+    <Touchable onPress={() => navigation.navigate('Chat', { threadId: id })} style={styles.face}>
       <PresenceAvatar person={peer} presence={usePresence(peer.id)} size={56} />
       <Text variant="caption" numberOfLines={1}>
         {peer.displayName.split(' ')[0]}

@@ -1,6 +1,6 @@
 import type { Thread } from '@romp/shared'
 import { memo } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { CountBadge, Row, Stack, Text, Touchable } from '@/components/ui'
 import { unsentMessages } from '@/hooks/api/chat-writes'
 import { useNow } from '@/hooks/use-now'
@@ -33,12 +33,10 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
   const line = presence.isTyping ? 'Typing…' : lastLine
   const when = lastMessageAt && formatAgo(lastMessageAt, now)
   const isUnread = unreadCount > 0
-  const spoken = [peer.displayName, presence.label, isUnread && `${unreadCount} unread`, line, when]
   return (
     <Touchable
       wide
       testID="thread"
-      aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => navigation.navigate('Chat', { threadId: id })}
       style={styles.row}
     >
@@ -61,7 +59,11 @@ export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread })
           >
             {line}
           </Text>
-          <CountBadge count={unreadCount} />
+          {isUnread && (
+            <View role="img" aria-label={`${unreadCount} unread`}>
+              <CountBadge count={unreadCount} />
+            </View>
+          )}
         </Row>
         {presence.level === 'away' && (
           <Text variant="caption" color="textSecondary" numberOfLines={1}>
