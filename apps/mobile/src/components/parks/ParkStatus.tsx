@@ -1,0 +1,118 @@
+import { compareWithUsual, metresBetween, TREND_LABEL, trendOf, type Place } from '@romp/shared'
+import TrendingDown from 'lucide-react-native/icons/trending-down'
+import TrendingUp from 'lucide-react-native/icons/trending-up'
+import { View } from 'react-native'
+import { CountDisc } from '@/components/map/pins/CountDisc'
+import { levelWords, type Reading } from '@/components/map/reading'
+import { useStaleWords } from '@/components/map/use-stale-words'
+import { Badge, Card, Row, Skeleton, Stack, Text } from '@/components/ui'
+import { useUsualWeek } from '@/hooks/api/parks'
+import { useLiveArea } from '@/hooks/use-live-area'
+import type { RosterState } from '@/hooks/use-live-roster'
+import { useNow } from '@/hooks/use-now'
+import { useWhereabouts } from '@/hooks/use-whereabouts'
+import { formatDistance } from '@/lib/format'
+import { useParkHeat } from '@/store/heat'
+import { radius, themedStyles } from '@/theme'
+import { timeAtPark } from './park-clock'
+import { rosterSummary } from './words'
+
+const USUAL_WORDS = { busier: 'Busier than usual', quieter: 'Quieter than usual', usual: 'About as usual' }
+
+interface Props {
+  park: Place
+  state: RosterState
+}
+
+/** The roster's count, or without one the map's last. */
+function useReading({ park, state }: Props): Reading & { asOf: number | null } {
+  const { lat, lng } = park
+  // The area's snapshot is what knows the count of 15 minutes ago.
+  const saved = useLiveArea({ west: lng, east: lng, south: lat, north: lat })
+  const heat = useParkHeat(park.id)
+  if (!state.roster) {
+    const count = state.isOffline && heat?.count ? heat.count : null
+    return { basis: 'stale', count, asOf: count === null ? null : saved.asOf }
+  }
+  const { count } = state.roster
+  if (state.isStale) return { basis: 'stale', count, asOf: state.asOf }
+  return { basis: 'live', count, trend: trendOf(count, heat?.earlier ?? count), asOf: null }
+}
+
+function Connection({ state, asOf }: Pick<Props, 'state'> & { asOf: number | null }) {
+  const styles = useStyles()
+  const age = useStaleWords(asOf)
+  const isLive = state.roster !== null && !state.isStale
+  const word = isLive ? 'Live' : state.isOffline ? 'Offline' : state.roster ? 'Reconnecting' : 'Connecting'
+  return (
+    <Row gap="xs" role="status" style={styles.connection}>
+      <View style={[styles.dot, isLive ? styles.live : styles.cutOff]} />
+      <Text variant="caption" bold color={isLive ? 'greenText' : 'amberText'}>
+        {word}
+      </Text>
+      {!!age && (
+        <Text variant="caption" color="textSecondary">
+          · {age}
+        </Text>
+      )}
+    </Row>
+  )
+}
+
+/** The answer at a glance: how busy, which way it is going, and whether that is live. */
+export function ParkStatus({ park, state }: Props) {
+  const reading = useReading({ park, state })
+  const { basis, count, trend } = reading
+  const { point } = useWhereabouts()
+  const { weekday, hour } = timeAtPark(useNow(), park.timeZone)
+  const usual = useUsualWeek(park.id).data?.days?.[weekday]?.[hour]
+  const against = basis === 'live' && count !== null && usual !== undefined
+  const where = [formatDistance(metresBetween(point, park)), park.address || park.city]
+  return (
+    <>
+      <Stack gap="xs">
+        <Text variant="section" role="heading" aria-level={1}>
+          {park.name}
+        </Text>
+        <Text variant="small" color="textSecondary">
+          {[...where, park.fenced && 'Fenced'].filter(Boolean).join(' · ')}
+        </Text>
+      </Stack>
+      <Card testID="park-status">
+        <Row gap="md">
+          <CountDisc kind="park" size={56} basis={basis} count={count} />
+          <Stack grow gap="none" aria-live="polite">
+            <Row wrap justify="space-between">
+              {count === null && !state.isOffline && !state.error ? (
+                <Skeleton width={96} height={24} />
+              ) : (
+                <Text variant="subsection">{levelWords(reading) || 'Not known'}</Text>
+              )}
+              <Connection state={state} asOf={reading.asOf} />
+            </Row>
+            {!!count && (
+              <Text color="textSecondary">
+                {rosterSummary({ count, items: state.roster?.items ?? [] })}
+              </Text>
+            )}
+          </Stack>
+        </Row>
+        {(!!trend || against) && (
+          <Row wrap>
+            {!!trend && (
+              <Badge label={TREND_LABEL[trend]} icon={trend === 'filling' ? TrendingUp : TrendingDown} />
+            )}
+            {against && <Badge label={USUAL_WORDS[compareWithUsual(count, usual)]} />}
+          </Row>
+        )}
+      </Card>
+    </>
+  )
+}
+
+const useStyles = themedStyles((colors) => ({
+  connection: { minHeight: 28 },
+  dot: { width: 8, height: 8, borderRadius: radius.pill },
+  live: { backgroundColor: colors.greenDot },
+  cutOff: { borderWidth: 2, borderColor: colors.amberDot },
+}))
