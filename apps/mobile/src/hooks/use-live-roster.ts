@@ -13,7 +13,10 @@ function useUnexpired(roster: Roster | null): Roster | null {
   const [lastDeadline, setLastDeadline] = useState(0)
   const now = Math.max(useNow(), lastDeadline)
   const all = roster?.items
-  const items = useMemo(() => all?.filter(({ endsAt }) => Date.parse(endsAt) > now) ?? [], [all, now])
+  const items = useMemo(
+    () => all?.filter(({ endsAt }) => Date.parse(endsAt) > now) ?? [],
+    [all, now],
+  )
   const deadline = Math.min(...items.map(({ endsAt }) => Date.parse(endsAt)))
   useEffect(() => {
     if (deadline === Infinity) return undefined

@@ -46,7 +46,11 @@ export function watchPark(placeId: string, report: (update: (view: ParkView) => 
   /** For when the socket is down, or has refused: HTTP gives either the roster or the reason. */
   async function readOverHttp() {
     try {
-      const roster = await request('getRoster', { params: { id: placeId } }, { signal: stopped.signal })
+      const roster = await request(
+        'getRoster',
+        { params: { id: placeId } },
+        { signal: stopped.signal },
+      )
       if (!copy.roster) show({ roster, isStale: true, asOf: serverNow(), error: null })
     } catch (error) {
       if (!stopped.signal.aborted && !copy.roster) show({ isStale: true, error })
@@ -67,7 +71,8 @@ export function watchPark(placeId: string, report: (update: (view: ParkView) => 
     if (event.type === 'roster') clearTimeout(snapshotTimer)
     const before = copy.roster
     copy = receiveRosterEvent(copy, event)
-    if (copy.roster !== before) show({ roster: copy.roster, isStale: false, asOf: serverNow(), error: null })
+    if (copy.roster !== before)
+      show({ roster: copy.roster, isStale: false, asOf: serverNow(), error: null })
     if (hasGap(copy)) return void (gapTimer ??= setTimeout(mendGap, GAP_PATIENCE_MS))
     clearTimeout(gapTimer)
     gapTimer = undefined

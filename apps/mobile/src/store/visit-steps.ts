@@ -35,7 +35,13 @@ function take(stays: Stay[], { id: ref, payload }: { id: string; payload: VisitS
   if (payload.step === 'change audience') {
     return stays.map((stay) => (dogIds.includes(stay.dogId) ? { ...stay, audience } : stay))
   }
-  const begun = dogIds.map((dogId) => ({ dogId, ref, place: payload.place, audience, endsAt: null }))
+  const begun = dogIds.map((dogId) => ({
+    dogId,
+    ref,
+    place: payload.place,
+    audience,
+    endsAt: null,
+  }))
   return [...stays.filter((stay) => !dogIds.includes(stay.dogId)), ...begun]
 }
 

@@ -84,7 +84,9 @@ export function CheckInSheet({ park, present, onClose }: Props) {
                   key={dog.id}
                   leading={<Avatar dog name={dog.name} url={dog.photoUrl} />}
                   title={dog.name}
-                  subtitle={[dog.breed, dog.size && SIZE_LABEL[dog.size]].filter(Boolean).join(' · ')}
+                  subtitle={[dog.breed, dog.size && SIZE_LABEL[dog.size]]
+                    .filter(Boolean)
+                    .join(' · ')}
                   action={
                     dogs.length > 1 && (
                       <Button

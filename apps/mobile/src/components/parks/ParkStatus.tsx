@@ -17,7 +17,11 @@ import { radius, themedStyles } from '@/theme'
 import { timeAtPark } from './park-clock'
 import { rosterSummary } from './words'
 
-const USUAL_WORDS = { busier: 'Busier than usual', quieter: 'Quieter than usual', usual: 'About as usual' }
+const USUAL_WORDS = {
+  busier: 'Busier than usual',
+  quieter: 'Quieter than usual',
+  usual: 'About as usual',
+}
 
 interface Props {
   park: Place
@@ -43,7 +47,13 @@ function Connection({ state, asOf }: Pick<Props, 'state'> & { asOf: number | nul
   const styles = useStyles()
   const age = useStaleWords(asOf)
   const isLive = state.roster !== null && !state.isStale
-  const word = isLive ? 'Live' : state.isOffline ? 'Offline' : state.roster ? 'Reconnecting' : 'Connecting'
+  const word = isLive
+    ? 'Live'
+    : state.isOffline
+      ? 'Offline'
+      : state.roster
+        ? 'Reconnecting'
+        : 'Connecting'
   return (
     <Row gap="xs" role="status" style={styles.connection}>
       <View style={[styles.dot, isLive ? styles.live : styles.cutOff]} />
@@ -100,7 +110,10 @@ export function ParkStatus({ park, state }: Props) {
         {(!!trend || against) && (
           <Row wrap>
             {!!trend && (
-              <Badge label={TREND_LABEL[trend]} icon={trend === 'filling' ? TrendingUp : TrendingDown} />
+              <Badge
+                label={TREND_LABEL[trend]}
+                icon={trend === 'filling' ? TrendingUp : TrendingDown}
+              />
             )}
             {against && <Badge label={USUAL_WORDS[compareWithUsual(count, usual)]} />}
           </Row>

@@ -52,8 +52,16 @@ function Chart({ days, timeZone, liveCount }: ChartProps) {
             {peakWords(hours)}
           </Text>
         </Stack>
-        <IconButton icon={ChevronLeft} label="Previous day" onPress={() => setDaysAhead((daysAhead + 6) % 7)} />
-        <IconButton icon={ChevronRight} label="Next day" onPress={() => setDaysAhead((daysAhead + 1) % 7)} />
+        <IconButton
+          icon={ChevronLeft}
+          label="Previous day"
+          onPress={() => setDaysAhead((daysAhead + 6) % 7)}
+        />
+        <IconButton
+          icon={ChevronRight}
+          label="Next day"
+          onPress={() => setDaysAhead((daysAhead + 1) % 7)}
+        />
       </Row>
       <View accessible role="img" aria-label={`Usual dogs by hour. ${spoken.join('; ')}`}>
         <View style={styles.bars}>
@@ -61,7 +69,13 @@ function Chart({ days, timeZone, liveCount }: ChartProps) {
             const dogs = hours[hour] ?? 0
             return (
               <View key={hour} style={styles.slot}>
-                <View style={[styles.bar, dogs > 0 && { backgroundColor: colorOf(dogs) }, { height: heightOf(dogs) }]} />
+                <View
+                  style={[
+                    styles.bar,
+                    dogs > 0 && { backgroundColor: colorOf(dogs) },
+                    { height: heightOf(dogs) },
+                  ]}
+                />
                 {live !== null && hour === here.hour && (
                   <View style={[styles.now, styles.outline, { height: heightOf(live) }]} />
                 )}

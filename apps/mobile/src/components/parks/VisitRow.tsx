@@ -63,6 +63,11 @@ export function VisitRow({ visit, now, title, onOpenPark }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   main: { flex: 1, paddingRight: space.sm },
-  track: { height: 3, marginTop: space.xs, borderRadius: radius.pill, backgroundColor: colors.hairline },
+  track: {
+    height: 3,
+    marginTop: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.hairline,
+  },
   left: { height: 3, borderRadius: radius.pill, backgroundColor: colors.primary },
 }))

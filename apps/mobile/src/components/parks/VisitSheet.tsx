@@ -39,7 +39,9 @@ export function VisitSheet({ visit, timeLeft, onClose, onOpenPark }: Props) {
               onPress={closing(() => stillHere(visit))}
             />
           </Row>
-          {onOpenPark && <Button label="See who is here" variant="ghost" onPress={closing(onOpenPark)} />}
+          {onOpenPark && (
+            <Button label="See who is here" variant="ghost" onPress={closing(onOpenPark)} />
+          )}
         </>
       }
     >

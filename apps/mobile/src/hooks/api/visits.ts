@@ -31,7 +31,7 @@ const wasHerePosts = defineWrite({
   lane: () => 'visit',
   async send({ place, dogIds, audience }, { clientId, signal }) {
     const visit = { placeId: place.id, dogId: dogIds[0], visitStatus: 'was_here' as const }
-    await request('createPost', { body: { ...visit, clientId, audience, caption: '' } }, { signal })
+    await request('addPost', { body: { ...visit, clientId, audience, caption: '' } }, { signal })
     void invalidate('getFeed')
   },
   onRefused: toastError,
@@ -42,7 +42,8 @@ export function postWasHere(arrival: Arrival) {
 }
 
 function giveUp(step: Step<'check in'>) {
-  if (step.renews) return toast(`Your check-in at ${step.place.name} ran out while you were offline.`)
+  if (step.renews)
+    return toast(`Your check-in at ${step.place.name} ran out while you were offline.`)
   postWasHere(step)
   toast(`Your check-in at ${step.place.name} waited for a signal, so it went up as "Was here".`)
 }
@@ -123,7 +124,9 @@ export function leave({ refs, dogIds }: Visit) {
   const waiting = steps
     .list()
     .filter(({ payload }) => payload.step === 'check in')
-    .filter(({ payload }) => 'dogIds' in payload && payload.dogIds.every((id) => dogIds.includes(id)))
+    .filter(
+      ({ payload }) => 'dogIds' in payload && payload.dogIds.every((id) => dogIds.includes(id)),
+    )
   const all = [...refs, ...[...sent, ...waiting].map(({ id }) => id)]
   steps.add({ step: 'leave', refs: [...new Set(all)] })
 }
