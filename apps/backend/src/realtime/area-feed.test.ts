@@ -14,7 +14,9 @@ function watchedTown() {
   const frames: string[][] = []
   const map = {
     write: (frame: string | Buffer) =>
-      void frames.push((JSON.parse(String(frame)) as Heat[]).map((h) => `${h.placeId}${h.version}`)),
+      void frames.push(
+        (JSON.parse(String(frame)) as Heat[]).map((h) => `${h.placeId}${h.version}`),
+      ),
   }
   feed.watch(map, TOWN)
   const push = (placeId: string, version: number) =>
@@ -62,21 +64,26 @@ it('finds exactly the areas that hold a point, at any size and across 180°', ()
       north: Math.min(a, b) + Math.abs(a - b) * scale,
     }))
   fc.assert(
-    fc.property(fc.array(anyArea, { minLength: 1 }), degrees(90), degrees(180), (areas, lat, lng) => {
-      const items = areas.map((area) => ({ area }))
-      const index = new AreaIndex<(typeof items)[number]>()
-      for (const item of items) index.add(item)
-      const corners = areas.flatMap(({ west, east, south, north }) => [
-        { lat: south, lng: west },
-        { lat: north, lng: east },
-      ])
-      for (const point of [{ lat, lng }, ...corners]) {
-        const found: number[] = []
-        index.forEachHolding(point, (item) => found.push(items.indexOf(item)))
-        const holding = [...areas.keys()].filter((at) => areaHolds(areas[at]!, point))
-        expect(found.sort((a, b) => a - b)).toEqual(holding)
-      }
-    }),
+    fc.property(
+      fc.array(anyArea, { minLength: 1 }),
+      degrees(90),
+      degrees(180),
+      (areas, lat, lng) => {
+        const items = areas.map((area) => ({ area }))
+        const index = new AreaIndex<(typeof items)[number]>()
+        for (const item of items) index.add(item)
+        const corners = areas.flatMap(({ west, east, south, north }) => [
+          { lat: south, lng: west },
+          { lat: north, lng: east },
+        ])
+        for (const point of [{ lat, lng }, ...corners]) {
+          const found: number[] = []
+          index.forEachHolding(point, (item) => found.push(items.indexOf(item)))
+          const holding = [...areas.keys()].filter((at) => areaHolds(areas[at]!, point))
+          expect(found.sort((a, b) => a - b)).toEqual(holding)
+        }
+      },
+    ),
     { seed: 180, numRuns: 300 },
   )
 })

@@ -22,11 +22,29 @@ const people = await Promise.all(NAMES.map((name) => walker(server, name, `${nam
 const who = fc.constantFrom(...people.keys())
 const anyAudience = fc.constantFrom(...audience.options)
 const action = fc.oneof(
-  { weight: 4, arbitrary: fc.record({ do: fc.constant('check in'), who, park: fc.nat(1), audience: anyAudience }) },
+  {
+    weight: 4,
+    arbitrary: fc.record({
+      do: fc.constant('check in'),
+      who,
+      park: fc.nat(1),
+      audience: anyAudience,
+    }),
+  },
   { weight: 1, arbitrary: fc.record({ do: fc.constant('leave'), who }) },
   { weight: 1, arbitrary: fc.record({ do: fc.constant('reshare'), who, audience: anyAudience }) },
-  { weight: 1, arbitrary: fc.record({ do: fc.constant('wait'), minutes: fc.constantFrom(45, 90) }) },
-  { weight: 3, arbitrary: fc.record({ do: fc.constantFrom('follow', 'befriend', 'unfollow'), who, other: who }) },
+  {
+    weight: 1,
+    arbitrary: fc.record({ do: fc.constant('wait'), minutes: fc.constantFrom(45, 90) }),
+  },
+  {
+    weight: 3,
+    arbitrary: fc.record({
+      do: fc.constantFrom('follow', 'befriend', 'unfollow'),
+      who,
+      other: who,
+    }),
+  },
   { weight: 2, arbitrary: fc.record({ do: fc.constantFrom('block', 'unblock'), who, other: who }) },
 )
 type Action = typeof action extends fc.Arbitrary<infer Value> ? Value : never
@@ -36,7 +54,10 @@ type Fate = typeof fate extends fc.Arbitrary<infer Value> ? Value : never
 
 /** The rules, written out plainly and apart from the server's SQL. */
 class Truth {
-  readonly visits = new Map<Walker, { id: string; placeId: string; audience: Audience; endsAt: number }>()
+  readonly visits = new Map<
+    Walker,
+    { id: string; placeId: string; audience: Audience; endsAt: number }
+  >()
   readonly follows = new Set<string>()
   readonly blocks = new Set<string>()
 
@@ -99,10 +120,15 @@ async function tie(change: string, me: Walker, other: Walker, truth: Truth): Pro
   }
 }
 
-const summary = ({ count, items }: Roster) => ({ count, dogs: items.map(({ dog }) => dog.id).sort() })
+const summary = ({ count, items }: Roster) => ({
+  count,
+  dogs: items.map(({ dog }) => dog.id).sort(),
+})
 
-const isOf = (placeId: string) => (event: ServerEvent): event is RosterEvent =>
-  'placeId' in event && event.placeId === placeId
+const isOf =
+  (placeId: string) =>
+  (event: ServerEvent): event is RosterEvent =>
+    'placeId' in event && event.placeId === placeId
 
 /** Snapshots keep their order, as they do on one socket. Changes are lost, repeated and held back. */
 function mangle(frames: RosterEvent[][], fates: Fate[]) {
@@ -136,7 +162,8 @@ async function play(steps: Action[], fates: Fate[]) {
         const answers = await Promise.all(parks.map((placeId) => viewer.roster(placeId)))
         expect(answers.map(summary)).toEqual(parks.map((placeId) => truth.at(placeId, viewer)))
         for (const [at, { version }] of answers.entries()) {
-          const isLatest = (heat: RosterEvent) => heat.placeId === parks[at] && heat.version === version
+          const isLatest = (heat: RosterEvent) =>
+            heat.placeId === parks[at] && heat.version === version
           if (version > 0 && !socket.all('heat').some(isLatest)) await socket.next('heat', isLatest)
         }
         await socket.settle()
@@ -155,11 +182,15 @@ async function play(steps: Action[], fates: Fate[]) {
     for (const [index, viewer] of people.entries()) {
       for (const placeId of parks) {
         const frames = sockets[index]!.frames.map((frame) => frame.filter(isOf(placeId)))
-        const { events, lostSinceSnapshot } = mangle(frames.filter(({ length }) => length), fates)
+        const { events, lostSinceSnapshot } = mangle(
+          frames.filter(({ length }) => length),
+          fates,
+        )
         let copy = events.reduce(receiveRosterEvent, NO_ROSTER)
         const fresh = await viewer.roster(placeId)
         // A client takes a snapshot when it sees a gap, and every 60 s in case the last change was lost.
-        if (lostSinceSnapshot) copy = receiveRosterEvent(copy, { type: 'roster', placeId, ...fresh })
+        if (lostSinceSnapshot)
+          copy = receiveRosterEvent(copy, { type: 'roster', placeId, ...fresh })
         expect(hasGap(copy)).toBe(false)
         expect(copy.roster!.version).toBe(fresh.version)
         expect(summary(copy.roster!)).toEqual(truth.at(placeId, viewer))
@@ -179,5 +210,9 @@ async function play(steps: Action[], fates: Fate[]) {
 it('leaves every client equal to the database, and names nobody outside their audience', async () => {
   const steps = fc.array(action, { minLength: 10, maxLength: 16 })
   const fates = fc.array(fate, { minLength: 3, maxLength: 11 })
-  await fc.assert(fc.asyncProperty(steps, fates, play), { seed: 90, numRuns: 8, endOnFailure: true })
+  await fc.assert(fc.asyncProperty(steps, fates, play), {
+    seed: 90,
+    numRuns: 8,
+    endOnFailure: true,
+  })
 }, 180_000)

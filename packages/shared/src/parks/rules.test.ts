@@ -4,13 +4,24 @@ import { compareWithUsual, heatLevel, trendOf } from './rules'
 import type { RosterEntry } from './schemas'
 
 it('keeps the levels fixed', () => {
-  expect([0, 1, 2, 4, 5, 40].map(heatLevel)).toEqual(['none', 'quiet', 'moderate', 'moderate', 'busy', 'busy'])
+  expect([0, 1, 2, 4, 5, 40].map(heatLevel)).toEqual([
+    'none',
+    'quiet',
+    'moderate',
+    'moderate',
+    'busy',
+    'busy',
+  ])
 })
 
 it('takes no single dog for a trend or for a surprise', () => {
   expect([trendOf(3, 2), trendOf(3, 1), trendOf(0, 2)]).toEqual([null, 'filling', 'emptying'])
   expect([1, 2].map((count) => compareWithUsual(count, 0))).toEqual(['usual', 'busier'])
-  expect([5, 11, 12].map((count) => compareWithUsual(count, 9))).toEqual(['quieter', 'usual', 'busier'])
+  expect([5, 11, 12].map((count) => compareWithUsual(count, 9))).toEqual([
+    'quieter',
+    'usual',
+    'busier',
+  ])
 })
 
 describe('a live roster', () => {
