@@ -57,11 +57,18 @@ export function Pager<Item>({ items, startAt = 0, renderItem, style }: Props<Ite
           onPress={() => carousel.current?.next()}
         />
       )}
-      <View style={styles.count}>
-        <Text variant="caption" bold color="onStage" aria-live="polite">
-          {shown + 1} of {items.length}
-        </Text>
-      </View>
+      <PageCount page={shown + 1} of={items.length} />
+    </View>
+  )
+}
+
+export function PageCount({ page, of }: { page: number; of: number }) {
+  const styles = useStyles()
+  return (
+    <View style={styles.count}>
+      <Text variant="caption" bold color="onStage">
+        {page} of {of}
+      </Text>
     </View>
   )
 }
