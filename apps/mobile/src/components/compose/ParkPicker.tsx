@@ -21,7 +21,7 @@ interface Props {
   error?: string
 }
 
-/** The two nearest parks, or what a search finds. Pressing the chosen one leaves the park out. */
+/** The two nearest parks, or what a search finds. */
 export function ParkPicker({ value, onChange, error }: Props) {
   const { point, fix } = useWhereabouts()
   const [q, setQ] = useState('')
@@ -32,20 +32,20 @@ export function ParkPicker({ value, onChange, error }: Props) {
   const isOffline = query.fetchStatus === 'paused'
   const listed = searching && isOffline ? undefined : query.data?.items
 
-  function choose(park: Park) {
-    onChange(park.id === value?.id ? null : park)
+  function choose(park: Park | null) {
+    onChange(park)
     setQ('')
     Keyboard.dismiss()
   }
 
-  const row = (park: Park, subtitle?: string) => {
-    const chosen = park.id === value?.id
+  const row = (park: Park | null, subtitle?: string) => {
+    const chosen = park?.id === value?.id
     return (
       <ListRow
-        key={park.id}
+        key={park?.id ?? ''}
         role="radio"
         aria-checked={chosen}
-        title={park.name}
+        title={park?.name ?? 'No park'}
         subtitle={subtitle}
         trailing={<Icon icon={chosen ? CircleCheck : Circle} color={chosen ? 'link' : 'inputEdge'} size={22} />}
         onPress={() => choose(park)}
@@ -57,11 +57,10 @@ export function ParkPicker({ value, onChange, error }: Props) {
     return row(place, [distance, addressOf(place)].filter(Boolean).join(' · '))
   })
   if (value && !searching && !listed?.some(({ id }) => id === value.id)) rows.push(row(value))
+  if (!searching) rows.push(row(null))
 
-  const nearWhat = fix ? 'you' : 'home'
-  const help = value ? 'Tap the chosen park to post without one.' : `Nearest to ${nearWhat} first. A park is optional.`
   return (
-    <Field label="Park" help={help} error={error}>
+    <Field label="Park" help={`Nearest to ${fix ? 'you' : 'home'} first.`} error={error}>
       <SearchField label="Search parks" placeholder="Name, city, state or address" value={q} onChangeText={setQ} />
       {rows.length > 0 && (
         <View role="radiogroup" aria-label="Park">

@@ -1,14 +1,17 @@
+import { ComposeScreen } from '@/screens/ComposeScreen'
+import { HomeScreen } from '@/screens/HomeScreen'
+import { PostDetailScreen } from '@/screens/PostDetailScreen'
 import type { ScreenTable, Tab } from '../types'
-import { UnbuiltScreen } from '../UnbuiltScreen'
 
 export type PostParams = {
-  Compose: { placeId?: string } | undefined
+  /** `draftId` names a post that failed, to edit and send again. */
+  Compose: { placeId?: string; dogId?: string; draftId?: string } | undefined
   PostDetail: { postId: string }
 }
 
 export const postScreens: ScreenTable<keyof PostParams> = {
-  Compose: { component: UnbuiltScreen, title: 'Post a visit', path: 'compose' },
-  PostDetail: { component: UnbuiltScreen, title: 'Post', path: 'posts/:postId' },
+  Compose: { component: ComposeScreen, title: 'Post a visit', path: 'compose' },
+  PostDetail: { component: PostDetailScreen, title: 'Post', path: 'posts/:postId' },
 }
 
-export const homeTab: Tab = { component: UnbuiltScreen }
+export const homeTab: Tab = { component: HomeScreen }

@@ -31,7 +31,7 @@ async function keep(uri: string): Promise<string> {
  * Makes a picked file outlast a restart. Put the result in an unsent write's payload and leave it
  * there: the copy is deleted when that write is sent or discarded.
  */
-export async function keepFile(file: PickedFile): Promise<PickedFile> {
+export async function keepFile<File extends PickedFile>(file: File): Promise<File> {
   const frameUri = file.frameUri && (await keep(file.frameUri))
   return { ...file, uri: await keep(file.uri), frameUri }
 }
