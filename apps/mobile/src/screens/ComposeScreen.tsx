@@ -6,7 +6,10 @@ import type { ScreenProps } from '@/navigation'
 export function ComposeScreen({ navigation, route }: ScreenProps<'Compose'>) {
   const form = useComposeForm(route.params, () => navigation.popTo('Tabs', { screen: 'Home' }))
   return (
-    <Screen offline="Offline · your post will wait to be sent" footer={<ComposeFooter form={form} />}>
+    <Screen
+      offline="Offline · your post will wait to be sent"
+      footer={<ComposeFooter form={form} />}
+    >
       <ComposeFields form={form} />
     </Screen>
   )

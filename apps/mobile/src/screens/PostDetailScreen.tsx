@@ -5,9 +5,9 @@ import { CommentComposer, useCommentForm } from '@/components/posts/CommentCompo
 import { PostActionsHost } from '@/components/posts/PostActionsHost'
 import { PostThread } from '@/components/posts/PostThread'
 import { QueryView, Screen } from '@/components/ui'
-import { isGone } from '@/components/ui/QueryView'
 import { usePost } from '@/hooks/api/posts'
 import type { ScreenProps } from '@/navigation'
+import { isGone } from '@/services/api-error'
 
 /** Leaves room for the comment itself, which stands just above the first row. */
 const NEW_COMMENT_ROOM = 160
@@ -30,7 +30,12 @@ export function PostDetailScreen({ navigation, route }: ScreenProps<'PostDetail'
       <PostActionsHost>
         <QueryView query={query}>
           {(post) => (
-            <PostThread ref={list} post={post} onComment={() => form.setFocus('body')} onDeleted={leave} />
+            <PostThread
+              ref={list}
+              post={post}
+              onComment={() => form.setFocus('body')}
+              onDeleted={leave}
+            />
           )}
         </QueryView>
       </PostActionsHost>

@@ -77,11 +77,14 @@ export function storeUpload(
   ctx: Context,
   ownerId: string,
   source: Uint8Array | string,
+  frameBytes?: Uint8Array,
 ): Promise<MediaItem> {
   return withScratch(ctx, async (folder) => {
     const file = path.join(folder, 'file')
+    const frame = path.join(folder, 'frame')
     await (typeof source === 'string' ? copyFile(source, file) : writeFile(file, source))
-    return storeIncoming(ctx, ownerId, { folder, file })
+    if (frameBytes) await writeFile(frame, frameBytes)
+    return storeIncoming(ctx, ownerId, { folder, file, frame: frameBytes && frame })
   })
 }
 

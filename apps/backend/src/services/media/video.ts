@@ -13,13 +13,12 @@ import { wholeSeconds } from '@romp/shared'
 import type { Context } from '../../context'
 import { Refusal } from '../../errors'
 import { tryFfmpeg } from './ffmpeg'
+import { isCutShort } from './mp4-boxes'
 import { writeThumb } from './photo'
 import { damaged, requireWithinLimits, typeOf, type Incoming, type Prepared } from './prepared'
 import { sizeOf } from './storage'
 
 const BUFFER_BYTES = 1024 * 1024
-/** A copy that is shorter than its index says by more than this came from a cut file. */
-const LENGTH_SLACK_S = 0.1
 
 async function reading<Result>(file: string, work: (input: Input) => Promise<Result>) {
   const source = new FilePathSource(file, { maxCacheSize: BUFFER_BYTES })
@@ -41,7 +40,7 @@ async function factsOf(input: Input) {
   return {
     width: await track.getDisplayWidth(),
     height: await track.getDisplayHeight(),
-    seconds: await track.computeDuration(),
+    durationS: wholeSeconds(await track.computeDuration()),
   }
 }
 
@@ -83,15 +82,12 @@ async function thumbOf(ctx: Context, video: string, { folder, frame }: Incoming)
 }
 
 export async function prepareVideo(ctx: Context, incoming: Incoming): Promise<Prepared> {
+  if (await isCutShort(incoming.file)) throw damaged('video')
   const file = path.join(incoming.folder, 'clean.mp4')
-  const stated = await reading(incoming.file, async (input) => {
-    const facts = await factsOf(input)
+  await reading(incoming.file, async (input) => {
     requireWithinLimits({ type: 'video', bytes: 0, durationS: await input.computeDuration() })
     await remux(input, file)
-    return facts
   })
-  const { seconds, ...size } = await reading(file, factsOf)
-  if (seconds < stated.seconds - LENGTH_SLACK_S) throw damaged('video')
-  const thumb = await thumbOf(ctx, file, incoming)
-  return { type: 'video', file, thumb, ...size, durationS: wholeSeconds(seconds) }
+  const facts = await reading(file, factsOf)
+  return { type: 'video', file, thumb: await thumbOf(ctx, file, incoming), ...facts }
 }

@@ -58,7 +58,13 @@ function DogField({ form: { control, dogs } }: { form: ComposeForm }) {
           />
         ) : (
           <Field label="Dog" error={error?.message}>
-            <Button variant="outline" icon={Plus} label="Add a dog" disabled={!dogs} onPress={() => navigation.navigate('DogForm', {})} />
+            <Button
+              variant="outline"
+              icon={Plus}
+              label="Add a dog"
+              disabled={!dogs}
+              onPress={() => navigation.navigate('DogForm', {})}
+            />
           </Field>
         )
       }

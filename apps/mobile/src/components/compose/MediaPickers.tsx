@@ -16,7 +16,10 @@ interface Props {
 
 export function MediaPickers({ value, onChange }: Props) {
   const room = MAX_POST_MEDIA - value.length
-  const picker = useMediaPicker({ limit: room, onPicked: (files) => onChange([...value, ...files]) })
+  const picker = useMediaPicker({
+    limit: room,
+    onPicked: (files) => onChange([...value, ...files]),
+  })
   const help =
     value.length > 0
       ? `${value.length} of ${MAX_POST_MEDIA}`

@@ -3,7 +3,16 @@ import CircleCheck from 'lucide-react-native/icons/circle-check'
 import { useState } from 'react'
 import { Keyboard, View } from 'react-native'
 import { addressOf } from '@/components/places/words'
-import { Field, Icon, ListRow, Notice, RowGroup, SearchField, SkeletonRows, Text } from '@/components/ui'
+import {
+  Field,
+  Icon,
+  ListRow,
+  Notice,
+  RowGroup,
+  SearchField,
+  SkeletonRows,
+  Text,
+} from '@/components/ui'
 import type { PostDraft } from '@/hooks/api/posts'
 import { usePlaces } from '@/hooks/api/use-places'
 import { useWhereabouts } from '@/hooks/use-whereabouts'
@@ -47,7 +56,13 @@ export function ParkPicker({ value, onChange, error }: Props) {
         aria-checked={chosen}
         title={park?.name ?? 'No park'}
         subtitle={subtitle}
-        trailing={<Icon icon={chosen ? CircleCheck : Circle} color={chosen ? 'link' : 'inputEdge'} size={22} />}
+        trailing={
+          <Icon
+            icon={chosen ? CircleCheck : Circle}
+            color={chosen ? 'link' : 'inputEdge'}
+            size={22}
+          />
+        }
         onPress={() => choose(park)}
       />
     )
@@ -61,7 +76,12 @@ export function ParkPicker({ value, onChange, error }: Props) {
 
   return (
     <Field label="Park" help={`Nearest to ${fix ? 'you' : 'home'} first.`} error={error}>
-      <SearchField label="Search parks" placeholder="Name, city, state or address" value={q} onChangeText={setQ} />
+      <SearchField
+        label="Search parks"
+        placeholder="Name, city, state or address"
+        value={q}
+        onChangeText={setQ}
+      />
       {rows.length > 0 && (
         <View role="radiogroup" aria-label="Park">
           <RowGroup>{rows}</RowGroup>
@@ -69,13 +89,19 @@ export function ParkPicker({ value, onChange, error }: Props) {
       )}
       {listed?.length === 0 && (
         <Text color="textSecondary" role="status">
-          {searching ? 'No park matches. Try a city or a street.' : 'There are no parks on the map yet.'}
+          {searching
+            ? 'No park matches. Try a city or a street.'
+            : 'There are no parks on the map yet.'}
         </Text>
       )}
       {!listed && isOffline && <Notice text="Finding parks needs a connection." />}
       {!listed && !isOffline && !query.isError && <SkeletonRows count={2} />}
       {!listed && query.isError && (
-        <Notice tone="warning" text={messageOf(query.error)} action={{ label: 'Retry', onPress: () => void query.refetch() }} />
+        <Notice
+          tone="warning"
+          text={messageOf(query.error)}
+          action={{ label: 'Retry', onPress: () => void query.refetch() }}
+        />
       )}
     </Field>
   )

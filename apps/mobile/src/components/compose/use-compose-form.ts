@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react'
 import { useWatch } from 'react-hook-form'
+import { useFarFromParkQuestion } from '@/components/parks/use-far-from-park-question'
 import { useDiscardGuard, useSchemaForm } from '@/components/ui'
 import { useRoute } from '@/hooks/api'
 import { useMe } from '@/hooks/api/account'
@@ -37,13 +38,22 @@ export function useComposeForm(params: PostParams['Compose'] = {}, onPosted: () 
   const [failed] = useState(() => postWrites.list().find(({ id }) => id === params.draftId))
   const initial = failed?.payload ?? { ...BLANK, dogId: params.dogId ?? null, audience }
 
-  const form = useSchemaForm(composeSchema, initial, async (draft) => {
+  const askIfFar = useFarFromParkQuestion()
+  const [posting, setPosting] = useState(false)
+
+  async function post(draft: PostDraft) {
+    setPosting(true)
     const media = await Promise.all(draft.media.map(keepFile))
     postWrites.add({ ...draft, media })
     if (failed) outbox.discard(failed.id)
     lightHaptic()
     allowLeaving()
     onPosted()
+  }
+
+  const form = useSchemaForm(composeSchema, initial, (draft) => {
+    if (draft.visitStatus !== 'here_now' || !draft.park) return post(draft)
+    askIfFar(draft.park, (visitStatus) => void post({ ...draft, visitStatus }))
   })
   const { control, getValues, setValue, clearErrors } = form
   const [caption, media = [], park] = useWatch({ control, name: ['caption', 'media', 'park'] })
@@ -72,7 +82,7 @@ export function useComposeForm(params: PostParams['Compose'] = {}, onPosted: () 
     if (onlyDogId) setValue('dogId', onlyDogId)
   }, [onlyDogId, setValue])
 
-  return { ...form, dogs, park, choosePark, captionLength: caption?.length ?? 0 }
+  return { ...form, busy: form.busy || posting, dogs, park, choosePark, captionLength: caption?.length ?? 0 }
 }
 
 export type ComposeForm = ReturnType<typeof useComposeForm>

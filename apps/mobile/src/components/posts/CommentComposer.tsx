@@ -34,7 +34,14 @@ export function CommentComposer({ form }: { form: ReturnType<typeof useCommentFo
           style={styles.input}
         />
       </Stack>
-      <IconButton icon={SendHorizontal} label="Send comment" variant="primary" disabled={!form.dirty} style={styles.send} onPress={form.submit} />
+      <IconButton
+        icon={SendHorizontal}
+        label="Send comment"
+        variant="primary"
+        disabled={!form.dirty}
+        style={styles.send}
+        onPress={form.submit}
+      />
     </Row>
   )
 }

@@ -25,7 +25,10 @@ function CommentFrame({ author, body, facts, action, children }: FrameProps) {
   const { id, displayName, avatarUrl } = author
   return (
     <Row align="flex-start" gap="xs" testID="comment" style={styles.row}>
-      <Touchable aria-label={`${displayName}’s profile`} onPress={() => navigation.navigate('UserProfile', { userId: id })}>
+      <Touchable
+        aria-label={`${displayName}’s profile`}
+        onPress={() => navigation.navigate('UserProfile', { userId: id })}
+      >
         <Avatar size={32} name={displayName} url={avatarUrl && thumbUrlOf(avatarUrl)} />
       </Touchable>
       <Stack grow gap="none">
@@ -51,7 +54,14 @@ export function CommentRow({ comment }: { comment: Comment }) {
       author={comment.author}
       body={comment.body}
       facts={` · ${formatAgo(comment.createdAt, now)}${comment.edited ? ' · Edited' : ''}`}
-      action={<IconButton icon={Ellipsis} label="Comment options" color="textSecondary" onPress={showMenu} />}
+      action={
+        <IconButton
+          icon={Ellipsis}
+          label="Comment options"
+          color="textSecondary"
+          onPress={showMenu}
+        />
+      }
     />
   )
 }

@@ -25,7 +25,9 @@ export function DogPosts({ dogId }: { dogId: string }) {
               icon={Images}
               title="No posts yet"
               help={isMine ? 'Share a photo from your next walk.' : 'Follow to see the first one.'}
-              action={isMine ? { label: 'Post a visit', variant: 'tinted', onPress: compose } : undefined}
+              action={
+                isMine ? { label: 'Post a visit', variant: 'tinted', onPress: compose } : undefined
+              }
             />
           }
         >

@@ -59,7 +59,12 @@ export function Feed() {
     <Stack gap="lg" padding="lg">
       <NearbyParks />
       <Row>
-        <Button label="Post a visit" icon={Plus} style={styles.grow} onPress={() => navigation.navigate('Compose')} />
+        <Button
+          label="Post a visit"
+          icon={Plus}
+          style={styles.grow}
+          onPress={() => navigation.navigate('Compose')}
+        />
         <RefreshButton busy={feed.isRefetching} onPress={() => void refresh()} />
       </Row>
       <StoriesBar />
@@ -71,7 +76,11 @@ export function Feed() {
       icon={PawPrint}
       title="Follow dogs or post a visit"
       help="Their days and yours will show here."
-      action={{ label: 'Find dogs to follow', variant: 'tinted', onPress: () => navigation.navigate('Search') }}
+      action={{
+        label: 'Find dogs to follow',
+        variant: 'tinted',
+        onPress: () => navigation.navigate('Search'),
+      }}
     />
   )
   return (

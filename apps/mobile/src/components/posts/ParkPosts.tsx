@@ -25,7 +25,13 @@ export function ParkPosts({ placeId }: { placeId: string }) {
               return (
                 <ListRow
                   key={post.id}
-                  leading={<Avatar name={nameOf(post)} dog={!!post.dog} url={picture && thumbUrlOf(picture)} />}
+                  leading={
+                    <Avatar
+                      name={nameOf(post)}
+                      dog={!!post.dog}
+                      url={picture && thumbUrlOf(picture)}
+                    />
+                  }
                   title={nameOf(post)}
                   subtitle={[whenOf(post, now), post.caption].filter(Boolean).join(' · ')}
                   onPress={() => navigation.navigate('PostDetail', { postId: post.id })}

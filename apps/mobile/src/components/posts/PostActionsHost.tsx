@@ -68,4 +68,9 @@ export function usePostMenu(post: Post, onDeleted?: () => void) {
 }
 
 export const useCommentMenu = (comment: Comment) =>
-  useMenu({ kind: 'comment', item: comment, edit: { comment }, remove: () => deleteComment(comment) })
+  useMenu({
+    kind: 'comment',
+    item: comment,
+    edit: { comment },
+    remove: () => deleteComment(comment),
+  })

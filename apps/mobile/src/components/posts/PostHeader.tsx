@@ -58,7 +58,11 @@ function VisitLine({ post, now }: { post: Post; now: number }) {
       style={styles.visit}
       onPress={() => navigation.navigate('ParkDetail', { placeId: place.id })}
     >
-      <Badge icon={MapPin} label={VISIT_LABEL[status]} tone={status === 'here_now' ? 'primary' : 'neutral'} />
+      <Badge
+        icon={MapPin}
+        label={VISIT_LABEL[status]}
+        tone={status === 'here_now' ? 'primary' : 'neutral'}
+      />
       <Text variant="small" bold color="link" numberOfLines={2}>
         {place.name}
       </Text>

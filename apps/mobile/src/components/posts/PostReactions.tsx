@@ -25,7 +25,11 @@ export function PostReactions({ post, onComment }: { post: Post; onComment: () =
           {count.toLocaleString()}
         </Text>
       </Touchable>
-      <Touchable aria-label={`Comment, ${plural(comments, 'comment')}`} style={styles.reaction} onPress={onComment}>
+      <Touchable
+        aria-label={`Comment, ${plural(comments, 'comment')}`}
+        style={styles.reaction}
+        onPress={onComment}
+      >
         <Icon icon={MessageCircle} size={22} />
         <Text variant="small" bold>
           {comments.toLocaleString()}

@@ -58,7 +58,12 @@ export function PostThread({ post, onComment, onDeleted, ref }: Props) {
 }
 
 const useStyles = themedStyles((colors) => ({
-  post: { marginBottom: space.sm, borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.card },
+  post: {
+    marginBottom: space.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
   caption: { marginHorizontal: space.lg },
   underMedia: { marginTop: space.md },
   none: { padding: space.xl },

@@ -15,10 +15,16 @@ export function UnsentStatus({ write, kind, onEdit }: Props) {
   const share = useUploadShare(write.id)
   const online = useOnline()
   async function discard() {
-    const question = { title: `Discard this ${kind}?`, confirmLabel: 'Discard', cancelLabel: 'Keep it' }
+    const question = {
+      title: `Discard this ${kind}?`,
+      confirmLabel: 'Discard',
+      cancelLabel: 'Keep it',
+    }
     if (await confirm({ ...question, danger: true })) outbox.discard(write.id)
   }
-  const discardButton = <Button compact variant="ghost" label="Discard" onPress={() => void discard()} />
+  const discardButton = (
+    <Button compact variant="ghost" label="Discard" onPress={() => void discard()} />
+  )
 
   if (write.state === 'failed') {
     return (

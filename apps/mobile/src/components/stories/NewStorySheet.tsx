@@ -25,7 +25,9 @@ export function NewStorySheet({ file, dogs, onClose }: Props) {
     onClose()
   }
 
-  const footer = <Button label="Share story" disabled={!dogId} busy={busy} onPress={() => void share()} />
+  const footer = (
+    <Button label="Share story" disabled={!dogId} busy={busy} onPress={() => void share()} />
+  )
   return (
     <Sheet visible title="New story" footer={footer} onClose={onClose}>
       <View>

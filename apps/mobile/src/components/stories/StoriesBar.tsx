@@ -3,5 +3,7 @@ import { useStories } from '@/hooks/api/stories'
 import { StoryRow } from './StoryRow'
 
 export function StoriesBar() {
-  return <StoryRow groups={useStories().data?.items ?? []} ownDogs={useMyDogs().data?.items ?? []} />
+  return (
+    <StoryRow groups={useStories().data?.items ?? []} ownDogs={useMyDogs().data?.items ?? []} />
+  )
 }

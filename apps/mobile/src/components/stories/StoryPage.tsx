@@ -42,7 +42,8 @@ export function StoryPage({ group: { dog, stories }, story, onBack, onNext, onCl
 
   async function askToDelete() {
     setPaused(true)
-    if (!(await confirm({ title: 'Delete this story?', confirmLabel: 'Delete', danger: true }))) return
+    if (!(await confirm({ title: 'Delete this story?', confirmLabel: 'Delete', danger: true })))
+      return
     await deleteStory(story).then(onClose, toastError)
   }
 
@@ -66,11 +67,26 @@ export function StoryPage({ group: { dog, stories }, story, onBack, onNext, onCl
               {formatAgo(story.createdAt, now)}
             </Text>
           </Stack>
-          <IconButton icon={paused ? Play : Pause} label={paused ? 'Play' : 'Pause'} color="onStage" onPress={() => setPaused(!paused)} />
+          <IconButton
+            icon={paused ? Play : Pause}
+            label={paused ? 'Play' : 'Pause'}
+            color="onStage"
+            onPress={() => setPaused(!paused)}
+          />
           {isMine ? (
-            <IconButton icon={Trash} label="Delete story" color="onStage" onPress={() => void askToDelete()} />
+            <IconButton
+              icon={Trash}
+              label="Delete story"
+              color="onStage"
+              onPress={() => void askToDelete()}
+            />
           ) : (
-            <IconButton icon={Flag} label="Report story" color="onStage" onPress={() => setReporting(true)} />
+            <IconButton
+              icon={Flag}
+              label="Report story"
+              color="onStage"
+              onPress={() => setReporting(true)}
+            />
           )}
           <IconButton icon={X} label="Close" color="onStage" onPress={onClose} />
         </Row>
@@ -93,11 +109,19 @@ export function StoryPage({ group: { dog, stories }, story, onBack, onNext, onCl
           />
         )}
         <Row gap="none" align="stretch" style={StyleSheet.absoluteFill}>
-          <Pressable role="button" aria-label="Previous story" style={styles.back} onPress={onBack} />
+          <Pressable
+            role="button"
+            aria-label="Previous story"
+            style={styles.back}
+            onPress={onBack}
+          />
           <Pressable role="button" aria-label="Next story" style={styles.next} onPress={onNext} />
         </Row>
       </View>
-      <ReportSheet target={reporting ? { targetType: 'story', targetId: story.id } : null} onClose={() => setReporting(false)} />
+      <ReportSheet
+        target={reporting ? { targetType: 'story', targetId: story.id } : null}
+        onClose={() => setReporting(false)}
+      />
     </View>
   )
 }

@@ -47,6 +47,12 @@ export function StoryProgress({ count, index, durationMs, running, onDone }: Pro
 }
 
 const useStyles = themedStyles((colors) => ({
-  track: { flex: 1, height: 3, overflow: 'hidden', borderRadius: radius.pill, backgroundColor: colors.inputEdge },
+  track: {
+    flex: 1,
+    height: 3,
+    overflow: 'hidden',
+    borderRadius: radius.pill,
+    backgroundColor: colors.inputEdge,
+  },
   fill: { flex: 1, backgroundColor: colors.onStage },
 }))

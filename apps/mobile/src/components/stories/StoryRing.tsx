@@ -32,7 +32,12 @@ export function StoryRing({ group, onPress }: { group: DogStories; onPress: () =
   const { name, photoUrl } = group.dog
   const unseen = group.stories.some(({ seen }) => !seen)
   return (
-    <RingFrame caption={name} label={`${name}’s stories${unseen ? ', new' : ''}`} unseen={unseen} onPress={onPress}>
+    <RingFrame
+      caption={name}
+      label={`${name}’s stories${unseen ? ', new' : ''}`}
+      unseen={unseen}
+      onPress={onPress}
+    >
       <Avatar dog size={FACE} name={name} url={photoUrl && thumbUrlOf(photoUrl)} />
     </RingFrame>
   )

@@ -28,16 +28,28 @@ export function StoryRow({ groups, ownDogs }: Props) {
   const picker = useMediaPicker({ onPicked: ([file]) => setPicked(file) })
   const unsent = storyWrites.useUnsent(({ dogId }) => ownDogs.some(({ id }) => id === dogId))
   const live = groups
-    .map(({ dog, stories }) => ({ dog, stories: stories.filter(({ expiresAt }) => Date.parse(expiresAt) > now) }))
+    .map(({ dog, stories }) => ({
+      dog,
+      stories: stories.filter(({ expiresAt }) => Date.parse(expiresAt) > now),
+    }))
     .filter(({ stories }) => stories.length > 0)
   if (live.length === 0 && ownDogs.length === 0 && !viewing) return null
 
   return (
     <Stack>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.bleed} contentContainerStyle={styles.rings}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.bleed}
+        contentContainerStyle={styles.rings}
+      >
         {ownDogs.length > 0 && <AddStoryRing onPress={() => picker.pick('photo', 'video')} />}
         {live.map((group, index) => (
-          <StoryRing key={group.dog.id} group={group} onPress={() => setViewing(live.slice(index))} />
+          <StoryRing
+            key={group.dog.id}
+            group={group}
+            onPress={() => setViewing(live.slice(index))}
+          />
         ))}
       </ScrollView>
       {!!picker.error && <Notice tone="danger" text={picker.error} onDismiss={picker.clearError} />}
@@ -54,7 +66,9 @@ export function StoryRow({ groups, ownDogs }: Props) {
           </Row>
         </Card>
       ))}
-      {picked && <NewStorySheet file={picked} dogs={ownDogs} onClose={() => setPicked(undefined)} />}
+      {picked && (
+        <NewStorySheet file={picked} dogs={ownDogs} onClose={() => setPicked(undefined)} />
+      )}
       {viewing && <StoryViewer groups={viewing} onClose={() => setViewing(undefined)} />}
     </Stack>
   )

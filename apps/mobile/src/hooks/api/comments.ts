@@ -27,7 +27,11 @@ export const commentWrites = defineWrite({
   payload: z.object({ postId: z.string(), body: z.string() }),
   lane: laneOfPost,
   async send({ postId: id, body }, { clientId, signal }) {
-    const made = await request('addComment', { params: { id }, body: { clientId, body } }, { signal })
+    const made = await request(
+      'addComment',
+      { params: { id }, body: { clientId, body } },
+      { signal },
+    )
     changeComments(id, (items, pageIndex) => {
       const others = items.filter((comment) => comment.id !== made.id)
       return pageIndex === 0 ? [made, ...others] : others
