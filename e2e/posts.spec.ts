@@ -10,7 +10,8 @@ import { expect, expectAccessible, test } from './support/fixtures'
 
 const north = (km: number) => ({ lat: HOME.lat + km / 111, lng: HOME.lng })
 const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true })
-const parkRows = (page: Page) => page.getByRole('radiogroup', { name: 'Park', exact: true }).getByRole('radio')
+const parkRows = (page: Page) =>
+  page.getByRole('radiogroup', { name: 'Park', exact: true }).getByRole('radio')
 
 async function pick(page: Page, control: string, mimeType: string, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser')
@@ -38,13 +39,21 @@ test('acceptance check 3: Park search by city', async ({ server, phone }) => {
   await expect(parkRows(page)).toHaveText([/^Church Square Run.*Hoboken/])
 })
 
-test('acceptance check 4: Check-in shows at the park, through Compose', async ({ server, phone }) => {
+test('acceptance check 4: Check-in shows at the park, through Compose', async ({
+  server,
+  phone,
+}) => {
   const park = await server.addPlace({ name: 'Cedar Run' })
   const watcher = await phone(await server.signUp('Ben'), `/app/parks/${park.id}`)
   await expect(watcher.getByText('No check-ins').first()).toBeVisible()
 
   const page = await phone(await walker(server), '/app/compose', { at: north(3) })
-  await pick(page, 'Add photo', 'image/jpeg', Buffer.concat([await smallPhoto()], 1.2 * MAX_PHOTO_BYTES))
+  await pick(
+    page,
+    'Add photo',
+    'image/jpeg',
+    Buffer.concat([await smallPhoto()], 1.2 * MAX_PHOTO_BYTES),
+  )
   await expect(page.getByText('This photo is 12 MB. The limit is 10 MB.')).toBeVisible()
   await page.getByRole('radio', { name: 'Here now' }).click()
   await page.getByRole('radio', { name: /^Everyone/ }).click()
@@ -61,7 +70,11 @@ test('acceptance check 4: Check-in shows at the park, through Compose', async ({
   await expect(page.getByTestId('post-card')).toContainText('Was here')
 })
 
-test('a post with a video waits through a restart, and plays with the frame that the device took', async ({ server, phone, allowedErrors }) => {
+test('a post with a video waits through a restart, and plays with the frame that the device took', async ({
+  server,
+  phone,
+  allowedErrors,
+}) => {
   allowedErrors.push(/ERR_FAILED/)
   ffmpegCommand.replace(server.ctx, 'not-installed-ffmpeg')
   const ada = await walker(server, 'Ada')
@@ -79,16 +92,24 @@ test('a post with a video waits through a restart, and plays with the frame that
   await expect(page.getByTestId('unsent-post').locator('img')).toHaveJSProperty('naturalWidth', 640)
   await page.unroute('**/media')
   const card = page.getByTestId('post-card')
-  await expect(card.locator('img[src*="thumb.jpg"]')).toHaveJSProperty('naturalWidth', 640, { timeout: 30_000 })
+  await expect(card.locator('img[src*="thumb.jpg"]')).toHaveJSProperty('naturalWidth', 640, {
+    timeout: 30_000,
+  })
   await card.getByText('Fetch, <b>again</b>').click()
   await button(page, 'Play video, 3 seconds').click()
-  await expect.poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime)).toBeGreaterThan(0)
+  await expect
+    .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
+    .toBeGreaterThan(0)
   await button(page, 'Next').click()
   await button(page, 'Open photo').click()
   await expect(page.getByRole('dialog', { name: 'Photo' })).toBeVisible()
 })
 
-test('a follower likes and comments offline, edits, and watches a story', async ({ server, phone, allowedErrors }) => {
+test('a follower likes and comments offline, edits, and watches a story', async ({
+  server,
+  phone,
+  allowedErrors,
+}) => {
   allowedErrors.push(/ERR_INTERNET_DISCONNECTED/)
   const [ada, ben] = [await walker(server, 'Ada'), await server.signUp('Ben')]
   await followUser(ben, ada)
@@ -122,5 +143,8 @@ test('a follower likes and comments offline, edits, and watches a story', async 
   await button(page, 'Save').click()
   await expect(page.getByTestId('comment')).toHaveText(/Edited.*Good dog/)
   await expectAccessible(page)
-  expect(await ada.call('getPost', { params: post })).toMatchObject({ likeCount: 1, commentCount: 1 })
+  expect(await ada.call('getPost', { params: post })).toMatchObject({
+    likeCount: 1,
+    commentCount: 1,
+  })
 })

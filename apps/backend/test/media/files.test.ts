@@ -1,7 +1,16 @@
 import { spawnSync } from 'node:child_process'
 import { readdir, readFile } from 'node:fs/promises'
 import path from 'node:path'
-import { BufferSource, BufferTarget, EncodedPacketSink, EncodedVideoPacketSource, Input, MP4, Mp4OutputFormat, Output } from 'mediabunny'
+import {
+  BufferSource,
+  BufferTarget,
+  EncodedPacketSink,
+  EncodedVideoPacketSource,
+  Input,
+  MP4,
+  Mp4OutputFormat,
+  Output,
+} from 'mediabunny'
 import sharp from 'sharp'
 import { afterEach, describe, expect, it } from 'vitest'
 import { MAX_PHOTO_BYTES } from '@romp/shared'
@@ -16,9 +25,13 @@ const clip = await demoClip()
 const hasFfmpeg = spawnSync('ffmpeg', ['-version']).status === 0
 
 const send = (file: Uint8Array) => upload(server, ada, { file })
-const served = async (url: string | null) => Buffer.from(await (await fetch(server.url + url)).arrayBuffer())
+const served = async (url: string | null) =>
+  Buffer.from(await (await fetch(server.url + url)).arrayBuffer())
 const refused = (file: Uint8Array, status: number, words: string) =>
-  expect(send(file)).rejects.toMatchObject({ status, message: expect.stringContaining(words) as unknown })
+  expect(send(file)).rejects.toMatchObject({
+    status,
+    message: expect.stringContaining(words) as unknown,
+  })
 const opened = (video: Uint8Array) => new Input({ formats: [MP4], source: new BufferSource(video) })
 
 const LOCATION = '+38.1893-119.9558/'
@@ -30,7 +43,10 @@ async function phoneVideo(seconds: number): Promise<Buffer> {
   if (!track || !decoderConfig) throw new Error('The clip has no picture')
   const stretch = seconds / (await track.computeDuration())
   const source = new EncodedVideoPacketSource('avc')
-  const output = new Output({ format: new Mp4OutputFormat({ fastStart: 'in-memory' }), target: new BufferTarget() })
+  const output = new Output({
+    format: new Mp4OutputFormat({ fastStart: 'in-memory' }),
+    target: new BufferTarget(),
+  })
   output.addVideoTrack(source, { rotation: 90 })
   output.setMetadataTags({ raw: { '©xyz': LOCATION } })
   await output.start()
@@ -54,7 +70,10 @@ describe('a photo', () => {
       .withExifMerge({ IFD3: { GPSLatitudeRef: 'N', GPSLatitude: '40/1 43/1 35/1' } })
       .toBuffer()
     const { url, thumbUrl } = await send(sideways)
-    const [full, thumb] = [await sharp(await served(url)).metadata(), await sharp(await served(thumbUrl)).metadata()]
+    const [full, thumb] = [
+      await sharp(await served(url)).metadata(),
+      await sharp(await served(thumbUrl)).metadata(),
+    ]
     expect([full.width, full.height, thumb.width, thumb.height]).toEqual([1024, 2048, 320, 640])
     expect([full.exif, full.xmp, thumb.exif, thumb.xmp].filter(Boolean)).toEqual([])
   })
@@ -62,7 +81,9 @@ describe('a photo', () => {
   it('may be a HEIC', async () => {
     const heic = await readFile(new URL('two-colours.heic', import.meta.url))
     const { url, width, height } = await send(heic)
-    const [red = 0, , blue = 0] = await sharp(await served(url)).raw().toBuffer()
+    const [red = 0, , blue = 0] = await sharp(await served(url))
+      .raw()
+      .toBuffer()
     expect([width, height, red > 200, blue < 50]).toEqual([128, 64, true, true])
     await refused(heic.subarray(0, -20), 415, 'damaged')
   })
@@ -70,7 +91,11 @@ describe('a photo', () => {
   it('passes at 10 MB, and not a byte over', async () => {
     const photo = await smallPhoto()
     expect((await send(Buffer.concat([photo], MAX_PHOTO_BYTES))).type).toBe('photo')
-    await refused(Buffer.concat([photo], MAX_PHOTO_BYTES + 1), 413, 'This photo is 10.1 MB. The limit is 10 MB.')
+    await refused(
+      Buffer.concat([photo], MAX_PHOTO_BYTES + 1),
+      413,
+      'This photo is 10.1 MB. The limit is 10 MB.',
+    )
   })
 
   it('is refused when it claims more pixels than a camera has', async () => {
@@ -82,14 +107,20 @@ describe('a photo', () => {
   })
 
   it('is judged by its content, whatever it is called', async () => {
-    await refused(Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'), 415, 'not a photo')
+    await refused(
+      Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>'),
+      415,
+      'not a photo',
+    )
     await refused(Buffer.alloc(0), 415, 'not a photo')
     await refused(clip.frame.subarray(0, clip.frame.length / 2), 415, 'damaged or incomplete')
     expect((await send(clip.video)).type).toBe('video')
   })
 
   it('must come in the field `file`', async () => {
-    await expect(upload(server, ada, { picture: clip.frame })).rejects.toMatchObject({ status: 400 })
+    await expect(upload(server, ada, { picture: clip.frame })).rejects.toMatchObject({
+      status: 400,
+    })
     await expect(ada.call('uploadMedia')).rejects.toMatchObject({ status: 400 })
   })
 })
@@ -118,13 +149,22 @@ describe('a video', () => {
   })
 
   it.runIf(hasFfmpeg)('gets an upright frame of its own from ffmpeg', async () => {
-    const { thumbUrl } = await upload(server, ada, { file: await phoneVideo(3), frame: await smallPhoto() })
-    expect(await sharp(await served(thumbUrl)).metadata()).toMatchObject({ width: 480, height: 640 })
+    const { thumbUrl } = await upload(server, ada, {
+      file: await phoneVideo(3),
+      frame: await smallPhoto(),
+    })
+    expect(await sharp(await served(thumbUrl)).metadata()).toMatchObject({
+      width: 480,
+      height: 640,
+    })
   })
 
   it("takes the device's frame on a server without ffmpeg", async () => {
     ffmpegCommand.replace(server.ctx, 'not-installed-ffmpeg')
-    const { thumbUrl } = await upload(server, ada, { file: clip.video, frame: await smallPhoto(64, 48) })
+    const { thumbUrl } = await upload(server, ada, {
+      file: clip.video,
+      frame: await smallPhoto(64, 48),
+    })
     expect(await sharp(await served(thumbUrl)).metadata()).toMatchObject({ width: 64, height: 48 })
     expect((await send(clip.video)).thumbUrl).toBeNull()
   })

@@ -82,7 +82,14 @@ export function useComposeForm(params: PostParams['Compose'] = {}, onPosted: () 
     if (onlyDogId) setValue('dogId', onlyDogId)
   }, [onlyDogId, setValue])
 
-  return { ...form, busy: form.busy || posting, dogs, park, choosePark, captionLength: caption?.length ?? 0 }
+  return {
+    ...form,
+    busy: form.busy || posting,
+    dogs,
+    park,
+    choosePark,
+    captionLength: caption?.length ?? 0,
+  }
 }
 
 export type ComposeForm = ReturnType<typeof useComposeForm>
