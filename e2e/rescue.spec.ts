@@ -44,6 +44,9 @@ test('acceptance check 10: Lost-dog alert radius', async ({ server, phone, allow
   expect((await b.call('listNotifications')).items).toMatchObject([{ kind: 'lost_dog' }])
   expect((await a.call('listNotifications')).items).toEqual([])
 
+  await bens.getByRole('button', { name: /^Message/ }).click()
+  await expect(bens).toHaveURL(/\/app\/(chat|inbox|threads)/)
+
   await anas.getByRole('button', { name: /Pip, Beagle/ }).click()
   await button(anas, 'Mark reunited').click()
   await expect(button(anas, 'Open again')).toBeVisible()
