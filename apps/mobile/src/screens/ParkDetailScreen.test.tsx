@@ -44,7 +44,7 @@ const openPark = () =>
     me: { audience: 'friends' },
     answers: {
       getPlace: park,
-      getParkPosts: { photos: [], plans: [] },
+      getParkPosts: { visits: [], plans: [] },
       getUsualWeek: { timeZone: park.timeZone, days: null },
       listPastVisits: listOf(),
       listSavedParks: listOf(),
