@@ -61,7 +61,7 @@ const data = {
   output: 'dist/data',
   make() {
     const names = filesIn('apps/backend/data-builders')
-      .filter((file) => !file.endsWith('.d.ts'))
+      .filter((file) => file.endsWith('.ts') && !file.endsWith('.d.ts'))
       .map((file) => path.basename(file, '.ts'))
     return run(`tsx scripts/build-data.ts ${names.join(' ')}`)
   },
