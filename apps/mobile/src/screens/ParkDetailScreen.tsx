@@ -8,6 +8,7 @@ import { RecentVisits } from '@/components/parks/RecentVisits'
 import { UsuallyBusy } from '@/components/parks/UsuallyBusy'
 import { WhoIsHere } from '@/components/parks/WhoIsHere'
 import { PlaceFacts } from '@/components/places/PlaceFacts'
+import { ParkPosts } from '@/components/posts/ParkPosts'
 import { IconButton, QueryView, Screen, Section } from '@/components/ui'
 import { usePlace } from '@/hooks/api/use-places'
 import { useLiveRoster } from '@/hooks/use-live-roster'
@@ -40,6 +41,7 @@ export function ParkDetailScreen({ route, navigation }: ScreenProps<'ParkDetail'
             <WhoIsHere state={state} />
             <UsuallyBusy park={park} liveCount={liveCount} />
             <ParkAlerts placeId={placeId} liveCount={liveCount} />
+            <ParkPosts placeId={placeId} />
             <RecentVisits park={park} />
             <Section title="About this park">
               <PlaceFacts place={park} />
