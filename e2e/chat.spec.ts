@@ -85,7 +85,8 @@ test('acceptance check 7: Contact-details warning', async ({ server, phone }) =>
   await expect(title(kimPage)).toContainText('Active now')
   await expect(warning(page)).toBeHidden()
 
-  await send(page, 'Call me on 555-0100')
+  await composer(page).fill('Call me on 555-0100')
+  await composer(page).press('Enter')
   const incoming = bubbles(kimPage).filter({ hasText: 'Call me on 555-0100' })
   await expect(incoming).toHaveCSS('background-color', 'rgb(229, 229, 229)')
   for (const each of [page, kimPage]) await expect(warning(each)).toBeVisible()

@@ -8,7 +8,7 @@ import { encodeEvent, frameOf } from './tell'
 
 const LOAD_BATCH = 100
 
-/** Someone who arrives takes a snapshot themselves. After a change, new contacts must be told. */
+/** Someone whose first socket has just opened takes a snapshot. Anyone else is told of a new link. */
 type Cause = 'arrival' | 'change'
 
 const presenceOf = ({ id, lastActiveAt }: Contact): ProducedEvent => ({
@@ -121,14 +121,19 @@ export class PresenceRelay {
     const linkIds = [...decided, ...undecided].map(({ id }) => id)
     const { added, removed } = this.graph.set(person.id, linkIds)
 
-    const newIds = new Set(this.loading.get(person.id) === 'change' ? added : [])
-    const isNews = (about: Contact, linkId: string) =>
-      about.lastActiveAt !== null && (newIds.has(linkId) || this.pingedMeanwhile.has(about.id))
+    const newIds = new Set(added)
+    const isArriving = (id: string) => this.loading.get(id) === 'arrival'
+    const isNews = (about: Contact, viewer: Contact, linkId: string) =>
+      about.lastActiveAt !== null &&
+      (this.pingedMeanwhile.has(about.id) ||
+        (newIds.has(linkId) && !(isArriving(person.id) && isArriving(viewer.id))))
     const cleared = (id: string) => presenceOf({ id, lastActiveAt: null })
 
     for (const id of removed) this.send(id, [cleared(person.id)])
-    for (const { id } of decided) if (isNews(person, id)) this.send(id, [presenceOf(person)])
-    const news = decided.filter((contact) => isNews(contact, contact.id))
+    for (const contact of decided) {
+      if (isNews(person, contact, contact.id)) this.send(contact.id, [presenceOf(person)])
+    }
+    const news = decided.filter((contact) => isNews(contact, person, contact.id))
     this.send(person.id, [...removed.map(cleared), ...news.map(presenceOf)])
   }
 

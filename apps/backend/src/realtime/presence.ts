@@ -35,7 +35,9 @@ export function servePresenceLive(hub: Hub, ctx: Context): void {
     if (!peerId || relay.isHere(userId) || relay.isHere(peerId)) relay.doubt(userId, 'change')
   }
 
-  hub.onOpen(({ userId }) => relay.doubt(userId, 'arrival'))
+  hub.onOpen(({ userId }) =>
+    relay.doubt(userId, hub.socketsOf(userId).size > 1 ? 'change' : 'arrival'),
+  )
   hub.onClose(({ userId }) => relay.noteLeft(userId))
   hub.onFrame('presence.ping', ({ userId }) => {
     if (mayPing(userId)) activity.ping(userId)

@@ -4,19 +4,20 @@ import { ActiveNow } from '@/components/chat/ActiveNow'
 import { ThreadRow } from '@/components/chat/ThreadRow'
 import { EmptyState, PagedList, Screen } from '@/components/ui'
 import { useInbox } from '@/hooks/api/threads'
+import { useNow } from '@/hooks/use-now'
 import { useAppNavigation } from '@/navigation'
 
-const renderThread = ({ item }: { item: Thread }) => <ThreadRow thread={item} />
 const idOf = ({ id }: Thread) => id
 
 export function InboxScreen() {
   const navigation = useAppNavigation()
+  const now = useNow()
   return (
     <Screen scroll={false}>
       <PagedList
         query={useInbox()}
         keyExtractor={idOf}
-        renderItem={renderThread}
+        renderItem={({ item }) => <ThreadRow thread={item} now={now} />}
         ListHeaderComponent={ActiveNow}
         empty={
           <EmptyState

@@ -81,6 +81,17 @@ export function deleteMessage(ctx: Context, senderId: string, messageId: string)
   })
 }
 
+/** For the purge: a person's threads go with them, and so must the photos that were sent to them. */
+export async function releasePhotosSentTo(ctx: Context, userId: string): Promise<void> {
+  const sent = await ctx.db
+    .select({ photoUrl: messages.photoUrl })
+    .from(threadMembers)
+    .innerJoin(messages, eq(messages.threadId, threadMembers.threadId))
+    .where(and(eq(threadMembers.userId, userId), isNotNull(messages.photoUrl)))
+  const urls = sent.map(({ photoUrl }) => photoUrl)
+  while (urls.length > 0) await releaseMedia(ctx, urls.splice(0, RELEASE_BATCH))
+}
+
 /** Deletes the photos of deleted messages, except those that an admin has yet to judge. */
 export function releaseDeletedPhotos(ctx: Context, messageId?: string): Promise<void> {
   return transact(ctx, async (ctx) => {

@@ -13,7 +13,7 @@ import { keepFile } from '@/services/media'
 import { socket } from '@/services/socket'
 import { onSessionEnd } from '@/store/session'
 import { radius, space, themedStyles, TOUCH_TARGET, typeScale, useTheme } from '@/theme'
-import { useGrowingInput } from './use-growing-input'
+import { useComposerInput } from './use-composer-input'
 
 const MAX_INPUT_HEIGHT = 140
 
@@ -25,7 +25,7 @@ export function Composer({ threadId }: { threadId: string }) {
   const styles = useStyles()
   const { colors } = useTheme()
   const draft = useDrafts((drafts) => drafts[threadId] ?? '')
-  const growth = useGrowingInput(draft)
+  const inputProps = useComposerInput(draft, send)
   const typingToldAt = useRef(0)
   const picker = usePhotoPicker({
     onPicked: async ([file]) => unsentMessages.add({ threadId, photo: await keepFile(file) }),
@@ -62,7 +62,7 @@ export function Composer({ threadId }: { threadId: string }) {
           value={draft}
           onChangeText={type}
           style={styles.input}
-          {...growth}
+          {...inputProps}
         />
         <IconButton
           icon={SendHorizontal}

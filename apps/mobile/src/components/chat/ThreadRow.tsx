@@ -3,7 +3,6 @@ import { memo } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CountBadge, Row, Stack, Text, Touchable } from '@/components/ui'
 import { unsentMessages } from '@/hooks/api/chat-writes'
-import { useNow } from '@/hooks/use-now'
 import { formatAgo } from '@/lib/format'
 import { useAppNavigation } from '@/navigation'
 import { usePresence } from '@/store/presence'
@@ -24,11 +23,10 @@ function useLastLine(thread: Thread) {
   return `${failed ? 'Not sent' : 'Sending'}: ${pending.payload.body ?? 'Photo'}`
 }
 
-export const ThreadRow = memo(function ThreadRow({ thread }: { thread: Thread }) {
+export const ThreadRow = memo(function ThreadRow({ thread, now }: { thread: Thread; now: number }) {
   const { id, peer, unreadCount, lastMessageAt } = thread
   const navigation = useAppNavigation()
   const presence = usePresence(peer.id)
-  const now = useNow()
   const lastLine = useLastLine(thread)
   const line = presence.isTyping ? 'Typing…' : lastLine
   const when = lastMessageAt && formatAgo(lastMessageAt, now)
