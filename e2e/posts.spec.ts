@@ -61,11 +61,11 @@ test('acceptance check 4: Check-in shows at the park, through Compose', async ({
   await button(page, 'Check in anyway').click()
   await expect(page.getByTestId('post-card')).toContainText('Here now')
 
-  const roster = watcher.getByTestId('roster')
+  const roster = watcher.getByTestId('roster-row')
   await expect(roster).toContainText('Biscuit')
   await server.pass(CHECK_IN_MS)
   await expect(watcher.getByText('No check-ins').first()).toBeVisible()
-  await expect(roster.getByText('Biscuit')).toBeHidden()
+  await expect(roster).toHaveCount(0)
   await button(page, 'Refresh').click()
   await expect(page.getByTestId('post-card')).toContainText('Was here')
 })

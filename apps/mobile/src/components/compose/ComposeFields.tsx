@@ -18,6 +18,7 @@ const STATUS_HELP = {
 
 export function ComposeFields({ form }: { form: ComposeForm }) {
   const { control, park, captionLength } = form
+  const { errors } = useFormState({ control })
   return (
     <>
       <Controller
@@ -34,8 +35,9 @@ export function ComposeFields({ form }: { form: ComposeForm }) {
         help={`${captionLength.toLocaleString()} of ${MAX_CAPTION_LENGTH.toLocaleString()}`}
       />
       <DogField form={form} />
-      <ParkPicker value={park} onChange={form.choosePark} />
-      {park && <VisitFields form={form} />}
+      <StatusField form={form} />
+      <ParkPicker value={park} onChange={form.choosePark} error={errors.placeId?.message} />
+      {park && <AudienceField form={form} />}
     </>
   )
 }
@@ -72,43 +74,47 @@ function DogField({ form: { control, dogs } }: { form: ComposeForm }) {
   )
 }
 
-function VisitFields({ form: { control } }: { form: ComposeForm }) {
+function StatusField({ form: { control } }: { form: ComposeForm }) {
   return (
-    <>
-      <Controller
-        control={control}
-        name="visitStatus"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <ChipGroup
-            label="Status"
-            options={STATUSES}
-            value={value}
-            onChange={onChange}
-            help={value ? STATUS_HELP[value] : undefined}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
-      <Controller
-        control={control}
-        name="audience"
-        render={({ field: { value, onChange }, fieldState }) => (
-          <Stack gap="xs">
-            <AudiencePicker value={value} onChange={onChange} error={fieldState.error?.message} />
-            <Text variant="small" color="textSecondary">
-              Anyone else sees this post without its park and status.
-            </Text>
-          </Stack>
-        )}
-      />
-    </>
+    <Controller
+      control={control}
+      name="visitStatus"
+      render={({ field: { value, onChange }, fieldState }) => (
+        <ChipGroup
+          label="Status"
+          options={STATUSES}
+          value={value}
+          onChange={onChange}
+          onClear={() => onChange(null)}
+          help={value ? STATUS_HELP[value] : undefined}
+          error={fieldState.error?.message}
+        />
+      )}
+    />
+  )
+}
+
+function AudienceField({ form: { control } }: { form: ComposeForm }) {
+  return (
+    <Controller
+      control={control}
+      name="audience"
+      render={({ field: { value, onChange }, fieldState }) => (
+        <Stack gap="xs">
+          <AudiencePicker value={value} onChange={onChange} error={fieldState.error?.message} />
+          <Text variant="small" color="textSecondary">
+            Anyone else sees this post without its park and status.
+          </Text>
+        </Stack>
+      )}
+    />
   )
 }
 
 /** The form is longer than the screen, so the first fault is repeated beside the button. */
 export function ComposeFooter({ form: { control, busy, submit } }: { form: ComposeForm }) {
-  const { root, caption, dogId, visitStatus, audience } = useFormState({ control }).errors
-  const fault = root ?? caption ?? dogId ?? visitStatus ?? audience
+  const { root, caption, dogId, visitStatus, placeId, audience } = useFormState({ control }).errors
+  const fault = root ?? caption ?? dogId ?? visitStatus ?? placeId ?? audience
   return (
     <>
       {fault && (

@@ -18,7 +18,7 @@ import { usePlaces } from '@/hooks/api/use-places'
 import { useWhereabouts } from '@/hooks/use-whereabouts'
 import { formatDistance } from '@/lib/format'
 import { messageOf } from '@/services/api-error'
-import { useNearestParks } from './use-nearest-parks'
+import { useSuggestedParks } from './use-suggested-parks'
 
 const MAX_FOUND = 8
 
@@ -35,7 +35,7 @@ export function ParkPicker({ value, onChange, error }: Props) {
   const { point, fix } = useWhereabouts()
   const [q, setQ] = useState('')
   const searching = q.trim() !== ''
-  const nearest = useNearestParks()
+  const nearest = useSuggestedParks()
   const found = usePlaces({ kind: 'park', ...point, q, limit: MAX_FOUND }, searching)
   const query = searching ? found : nearest
   const isOffline = query.fetchStatus === 'paused'

@@ -10,7 +10,7 @@ import type { PostParams } from '@/navigation/screens/posts'
 import { lightHaptic } from '@/services/haptics'
 import { keepFile } from '@/services/media'
 import { outbox } from '@/store/outbox'
-import { useNearestParks } from './use-nearest-parks'
+import { useSuggestedParks } from './use-suggested-parks'
 
 /** The server has defaults for these two. A person is asked, since both say where they are. */
 const composeSchema = postDraft
@@ -26,9 +26,9 @@ const composeSchema = postDraft
 const BLANK = { caption: '', media: [], park: null, placeId: null, visitStatus: null }
 
 /** The park that Compose was opened for, or else the nearest. */
-function useSuggestedPark(id = '') {
+function useFirstPark(id = '') {
   const named = useRoute('getPlace', { params: { id } }, { enabled: !!id, persist: true })
-  const nearest = useNearestParks()
+  const nearest = useSuggestedParks()
   return id ? named.data : nearest.data?.items[0]
 }
 
@@ -68,11 +68,12 @@ export function useComposeForm(params: PostParams['Compose'] = {}, onPosted: () 
     setValue('park', chosen)
     setValue('placeId', chosen?.id ?? null)
     if (!chosen) setValue('visitStatus', null)
-    clearErrors()
+    clearErrors(['placeId', 'visitStatus', 'audience', 'caption'])
   }
-  const suggested = useSuggestedPark(params.placeId)
+  const suggested = useFirstPark(params.placeId)
   useEffect(() => {
-    if (!suggested || parkChosen.current || getValues('visitStatus')) return
+    const isSettled = parkChosen.current || (getValues('park') && getValues('visitStatus'))
+    if (!suggested || isSettled) return
     setValue('park', suggested)
     setValue('placeId', suggested.id)
   }, [suggested, setValue, getValues])

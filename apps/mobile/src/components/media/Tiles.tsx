@@ -5,7 +5,8 @@ import { View } from 'react-native'
 import { Icon, Text, Touchable } from '@/components/ui'
 import { radius, space, themedStyles } from '@/theme'
 
-const TILE = 88
+/** Four fit across most phones. */
+const TILE = 82
 
 interface TileProps {
   children: ReactNode
