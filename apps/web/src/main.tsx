@@ -1,0 +1,3 @@
+import { PRODUCT_NAME } from '@romp/shared'
+
+document.title = `${PRODUCT_NAME} console`
