@@ -79,9 +79,12 @@ export const useNearestParks = (from: Point) =>
     { persist: true, keepPrevious: true },
   )
 
-export const useUsualHeat = (area: Area, weekday: number | undefined) =>
-  useRoute(
+/** The last day's answer stands in while the next loads, but not when that cannot come. */
+export function useUsualHeat(area: Area, weekday: number | undefined) {
+  const { data, isPlaceholderData, isPaused, isError, refetch } = useRoute(
     'getUsualHeat',
     { query: { ...area, weekday: weekday ?? 0 } },
     { enabled: weekday !== undefined, keepPrevious: true, staleTime: HOUR },
   )
+  return { data: isPlaceholderData && isPaused ? undefined : data, isPaused, isError, refetch }
+}

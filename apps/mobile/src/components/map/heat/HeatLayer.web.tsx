@@ -21,7 +21,6 @@ export function HeatLayer(props: HeatLayerProps) {
 
   useEffect(() => {
     const canvas = document.createElement('canvas')
-    canvas.style.display = 'block'
     holder.current?.append(canvas)
     const life = new AbortController()
     const { signal } = life

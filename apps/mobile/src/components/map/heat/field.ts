@@ -29,6 +29,13 @@ const FALLOFF = Float32Array.from({ length: STEPS }, (_, step) => {
   return 1 - out * out * (3 - 2 * out)
 })
 
+/** Where the field's corner lies in a view, and how many points a cell takes there. */
+export interface Placement {
+  left: number
+  top: number
+  scale: number
+}
+
 /** A box of cells. Its right and bottom edges are outside it. */
 interface Patch {
   left: number
@@ -56,8 +63,7 @@ export class HeatField {
     this.radius = radiusAt(anchor.zoom) / CELL
   }
 
-  /** Where the field's corner lies in a view, and how many points a cell takes there. */
-  placeIn(view: MapView) {
+  placeIn(view: MapView): Placement {
     const size = worldSize(view.zoom)
     const scale = size / this.cellsPerWorld
     return {

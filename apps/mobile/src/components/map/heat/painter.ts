@@ -9,7 +9,7 @@ import {
   type Skia,
   type SkShader,
 } from '@shopify/react-native-skia/lib/module/skia/types'
-import type { MapView } from '../view'
+import type { Size } from '../view'
 import type { HeatField } from './field'
 import { RAMP_LENGTH, rampOf, type HeatLook } from './scale'
 
@@ -46,14 +46,10 @@ export class HeatPainter {
     this.compose()
   }
 
-  draw(canvas: SkCanvas, field: HeatField, view: MapView) {
-    if (!this.effect || !this.ramp || !this.strengths) return
-    const { left, top, scale } = field.placeIn(view)
-    canvas.save()
-    canvas.translate(left, top)
-    canvas.scale(scale, scale)
-    canvas.drawRect({ x: 0, y: 0, width: field.columns, height: field.rows }, this.paint)
-    canvas.restore()
+  /** Draws the field that was loaded last, a unit for each cell. */
+  draw(canvas: SkCanvas, size: Size) {
+    if (this.effect && this.ramp && this.strengths)
+      canvas.drawRect({ x: 0, y: 0, ...size }, this.paint)
   }
 
   dispose() {

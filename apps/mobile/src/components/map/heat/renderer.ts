@@ -1,7 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia/lib/module/skia/types'
 import type { Camera } from '../camera'
-import type { MapView } from '../view'
-import { HeatField } from './field'
+import type { MapView, Size } from '../view'
+import { HeatField, type Placement } from './field'
 import { Glows, type Spot } from './glows'
 import { HeatPainter, type SkiaParts } from './painter'
 import type { HeatLook } from './scale'
@@ -9,8 +9,10 @@ import type { HeatLook } from './scale'
 /** Where Skia's drawing ends up: a picture on a phone, a WebGL canvas on the web. */
 export interface HeatSurface {
   skia: SkiaParts
-  /** Shows what `draw` puts on an empty canvas the size of the view. */
-  present(view: MapView, draw: (canvas: SkCanvas) => void): void
+  /** Replaces the picture with what `draw` puts on an empty canvas. */
+  present(size: Size, draw: (canvas: SkCanvas) => void): void
+  /** Moves the picture, which is all that most frames of a pan need. */
+  place(placement: Placement): void
 }
 
 /** Keeps heat on a surface in step with a camera and with counts. At rest it does no work. */
@@ -28,7 +30,7 @@ export class HeatRenderer {
   ) {
     this.glows = new Glows(easeMs)
     this.painter = new HeatPainter(surface.skia)
-    this.stopFollowing = camera.moves.add(() => this.paint())
+    this.stopFollowing = camera.moves.add((view) => this.follow(view))
   }
 
   setLook(look: HeatLook) {
@@ -62,20 +64,22 @@ export class HeatRenderer {
     })
   }
 
-  private paint() {
-    const { view } = this.camera
-    const field = this.fieldFor(view)
-    this.surface.present(view, (canvas) => this.painter.draw(canvas, field, view))
+  private follow(view: MapView) {
+    if (this.field?.serves(view)) this.surface.place(this.field.placeIn(view))
+    else this.paint()
   }
 
-  private fieldFor(view: MapView): HeatField {
+  private paint() {
+    const { view } = this.camera
     const changed = this.glows.advance(performance.now())
-    if (!this.field?.serves(view)) {
+    if (this.field?.serves(view)) this.field.drawAround(changed, this.glows.all)
+    else {
       this.field = new HeatField(view)
       this.field.drawAll(this.glows.all)
-    } else if (changed.length > 0) this.field.drawAround(changed, this.glows.all)
-    else return this.field
+    }
+    const size = { width: this.field.columns, height: this.field.rows }
     this.painter.load(this.field)
-    return this.field
+    this.surface.present(size, (canvas) => this.painter.draw(canvas, size))
+    this.surface.place(this.field.placeIn(view))
   }
 }

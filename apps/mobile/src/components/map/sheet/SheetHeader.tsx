@@ -26,9 +26,7 @@ function titleOf({ usualTime, from, filter: { kind } }: MapModel, { loaded, plac
 }
 
 function usualWords({ usual }: MapModel, { rows, dogs }: Listing) {
-  if (usual.isPaused) return 'Needs a connection'
-  if (usual.isError) return 'This did not load'
-  if (!usual.data) return 'Loading…'
+  if (!usual.data) return usual.isPaused ? 'Needs a connection' : 'Not loaded yet'
   if (dogs > 0) return `Usually ${dogCountLabel(dogs)} in view`
   return rows.some((row) => row.reading.count === 0)
     ? 'Usually no check-ins'

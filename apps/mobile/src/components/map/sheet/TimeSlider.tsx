@@ -2,7 +2,7 @@ import { toWorld } from '@romp/shared'
 import { range, sum } from 'd3'
 import { useMemo } from 'react'
 import { View } from 'react-native'
-import { Row, Text, Touchable } from '@/components/ui'
+import { Notice, Row, Stack, Text, Touchable } from '@/components/ui'
 import { lightHaptic } from '@/services/haptics'
 import { radius, space, themedStyles } from '@/theme'
 import type { UsualTime } from '../use-map-counts'
@@ -32,6 +32,14 @@ export function TimeSlider({ map, time }: { map: MapModel; time: UsualTime }) {
     setUsualTime({ ...time, hour })
   }
 
+  if (map.usual.isError && !parks) {
+    const retry = { label: 'Retry', onPress: () => void map.usual.refetch() }
+    return (
+      <Stack padding="lg">
+        <Notice tone="warning" text="The usual week did not load." action={retry} />
+      </Stack>
+    )
+  }
   return (
     <View style={styles.panel}>
       <View role="radiogroup" aria-label="Day" style={styles.days}>
