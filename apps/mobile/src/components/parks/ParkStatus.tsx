@@ -1,10 +1,19 @@
-import { compareWithUsual, metresBetween, TREND_LABEL, trendOf, type Place } from '@romp/shared'
+import {
+  compareWithUsual,
+  metresBetween,
+  openState,
+  TREND_LABEL,
+  trendOf,
+  type Place,
+} from '@romp/shared'
 import TrendingDown from 'lucide-react-native/icons/trending-down'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 import { View } from 'react-native'
+import { Connection } from '@/components/map/Connection'
 import { CountDisc } from '@/components/map/pins/CountDisc'
 import { levelWords, type Reading } from '@/components/map/reading'
 import { useStaleWords } from '@/components/map/use-stale-words'
+import { OpenNow } from '@/components/places/OpenNow'
 import { Badge, Card, Row, Skeleton, Stack, Text } from '@/components/ui'
 import { useUsualWeek } from '@/hooks/api/parks'
 import { useLiveArea } from '@/hooks/use-live-area'
@@ -13,7 +22,6 @@ import { useNow } from '@/hooks/use-now'
 import { useWhereabouts } from '@/hooks/use-whereabouts'
 import { formatDistance } from '@/lib/format'
 import { useParkHeat } from '@/store/heat'
-import { radius, themedStyles } from '@/theme'
 import { timeAtPark } from './park-clock'
 import { rosterSummary } from './words'
 
@@ -43,38 +51,14 @@ function useReading({ park, state }: Props): Reading & { asOf: number | null } {
   return { basis: 'live', count, trend: trendOf(count, heat?.earlier ?? count), asOf: null }
 }
 
-function Connection({ state, asOf }: Pick<Props, 'state'> & { asOf: number | null }) {
-  const styles = useStyles()
-  const age = useStaleWords(asOf)
-  const isLive = state.roster !== null && !state.isStale
-  const word = isLive
-    ? 'Live'
-    : state.isOffline
-      ? 'Offline'
-      : state.roster
-        ? 'Reconnecting'
-        : 'Connecting'
-  return (
-    <Row gap="xs" role="status" style={styles.connection}>
-      <View style={[styles.dot, isLive ? styles.live : styles.cutOff]} />
-      <Text variant="caption" bold color={isLive ? 'greenText' : 'amberText'}>
-        {word}
-      </Text>
-      {!!age && (
-        <Text variant="caption" color="textSecondary">
-          · {age}
-        </Text>
-      )}
-    </Row>
-  )
-}
-
 /** The answer at a glance: how busy, which way it is going, and whether that is live. */
 export function ParkStatus({ park, state }: Props) {
   const reading = useReading({ park, state })
   const { basis, count, trend } = reading
   const { point } = useWhereabouts()
-  const { weekday, hour } = timeAtPark(useNow(), park.timeZone)
+  const now = useNow()
+  const age = useStaleWords(reading.asOf)
+  const { weekday, hour } = timeAtPark(now, park.timeZone)
   const usual = useUsualWeek(park.id).data?.days?.[weekday]?.[hour]
   const against = basis === 'live' && count !== null && usual !== undefined
   const where = [formatDistance(metresBetween(point, park)), park.address || park.city]
@@ -87,6 +71,7 @@ export function ParkStatus({ park, state }: Props) {
         <Text variant="small" color="textSecondary">
           {[...where, park.fenced && 'Fenced'].filter(Boolean).join(' · ')}
         </Text>
+        {openState(park, now)?.isOpen === false && <OpenNow place={park} />}
       </Stack>
       <Card testID="park-status">
         <Row gap="md">
@@ -98,7 +83,14 @@ export function ParkStatus({ park, state }: Props) {
               ) : (
                 <Text variant="subsection">{levelWords(reading) || 'Not known'}</Text>
               )}
-              <Connection state={state} asOf={reading.asOf} />
+              <View role="status">
+                <Connection
+                  live={basis === 'live'}
+                  offline={state.isOffline}
+                  hadCounts={!!state.roster}
+                  detail={age}
+                />
+              </View>
             </Row>
             {!!count && (
               <Text color="textSecondary">
@@ -122,10 +114,3 @@ export function ParkStatus({ park, state }: Props) {
     </>
   )
 }
-
-const useStyles = themedStyles((colors) => ({
-  connection: { minHeight: 28 },
-  dot: { width: 8, height: 8, borderRadius: radius.pill },
-  live: { backgroundColor: colors.greenDot },
-  cutOff: { borderWidth: 2, borderColor: colors.amberDot },
-}))

@@ -29,6 +29,7 @@ export function CountDisc({ kind, basis, count, size, style }: Props) {
     last.current = count
   }, [count, scale, still])
 
+  const fontSize = Math.round(size * (count && count > 99 ? 0.33 : 0.43))
   // A usual count is a ring, so that it is never taken for a live one.
   const hollow = basis === 'usual'
   const color = basis === 'stale' ? heatRamp.stale : colorOf(count ?? 0)
@@ -40,10 +41,13 @@ export function CountDisc({ kind, basis, count, size, style }: Props) {
     >
       {count ? (
         <Text
-          variant="small"
           allowFontScaling={false}
           numberOfLines={1}
-          style={[styles.count, !hollow && styles.onHeat]}
+          style={[
+            styles.count,
+            { fontSize, lineHeight: fontSize * 1.25 },
+            !hollow && styles.onHeat,
+          ]}
         >
           {count > 99 ? '99+' : count}
         </Text>

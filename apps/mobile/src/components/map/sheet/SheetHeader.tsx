@@ -2,10 +2,11 @@ import { dogCountLabel } from '@romp/shared'
 import Clock from 'lucide-react-native/icons/clock'
 import Radio from 'lucide-react-native/icons/radio'
 import { View } from 'react-native'
-import { Button, Row, Text, Touchable } from '@/components/ui'
+import { Button, Text, Touchable } from '@/components/ui'
 import { useSocketStatus } from '@/hooks/use-socket'
 import { plural } from '@/lib/format'
 import { radius, space, themedStyles } from '@/theme'
+import { Connection } from '../Connection'
 import { KINDS } from '../kinds'
 import type { MapModel } from '../use-map-model'
 import { useStaleWords } from '../use-stale-words'
@@ -34,31 +35,11 @@ function usualWords({ usual }: MapModel, { rows, dogs }: Listing) {
 }
 
 function Status({ map, listing }: Omit<Props, 'onToggle'>) {
-  const styles = useStyles()
   const socket = useSocketStatus()
   const age = useStaleWords(map.asOf)
   const live = socket === 'live' && !map.stale
-  const state = live
-    ? 'Live'
-    : socket === 'offline'
-      ? 'Offline'
-      : age
-        ? 'Reconnecting'
-        : 'Connecting'
   const detail = live ? listing.dogs > 0 && `${dogCountLabel(listing.dogs)} out now` : age
-  return (
-    <Row gap="xs">
-      <View style={[styles.dot, live ? styles.live : styles.cutOff]} />
-      <Text variant="small" bold color={live ? 'greenText' : 'amberText'} style={styles.state}>
-        {state}
-      </Text>
-      {!!detail && (
-        <Text variant="small" color="textSecondary" numberOfLines={1}>
-          · {detail}
-        </Text>
-      )}
-    </Row>
-  )
+  return <Connection live={live} offline={socket === 'offline'} hadCounts={!!age} detail={detail} />
 }
 
 export function SheetHeader({ map, listing, onToggle }: Props) {
@@ -108,8 +89,4 @@ const useStyles = themedStyles((colors) => ({
     pointerEvents: 'none',
   },
   mode: { marginTop: space.md, borderRadius: radius.pill },
-  state: { flexShrink: 0 },
-  dot: { width: 9, height: 9, marginRight: 2, borderRadius: radius.pill },
-  live: { backgroundColor: colors.greenDot },
-  cutOff: { borderWidth: 2, borderColor: colors.amberDot },
 }))
