@@ -41,6 +41,41 @@ const ownClock = {
   message: 'Time comes from ctx.clock.',
 }
 
+/** Node and browsers have these, so neither the types nor any test would object. */
+const NOT_ON_HERMES = 'Hermes, the engine on phones, lacks this.'
+const hermesLacks = [
+  { property: 'toSorted', message: `${NOT_ON_HERMES} Sort a copy.` },
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property, message: NOT_ON_HERMES })),
+  ...['formatRange', 'formatToParts', 'throwIfAborted'].map((property) => ({
+    property,
+    message: 'Phones lack this, in whole or in part.',
+  })),
+]
+const browserOnly = [
+  'addEventListener',
+  'crypto',
+  'document',
+  'history',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'matchMedia',
+  'navigator',
+  'sessionStorage',
+  'window',
+].map((name) => ({ name, message: 'Phones lack this. Use it in a .web twin.' }))
+
+/** Parts of the web map, which only .web twins import. */
+const WEB_MAP = ['apps/mobile/src/components/map/base/{leaflet-map,local-tiles}.ts']
+
 const TESTS = ['**/*.test.{ts,tsx}']
 
 export default defineConfig(
@@ -98,6 +133,14 @@ export default defineConfig(
     files: ['apps/{mobile,web}/src/**/*.{ts,tsx}'],
     ignores: [...TESTS, '**/theme/**', '**/theme.ts'],
     rules: { 'no-restricted-syntax': ['error', colourLiteral] },
+  },
+  {
+    files: ['{apps/mobile,packages/shared}/src/**/*.{ts,tsx}'],
+    ignores: [...TESTS, '**/*.web.{ts,tsx}', ...WEB_MAP],
+    rules: {
+      'no-restricted-properties': ['error', ...hermesLacks],
+      'no-restricted-globals': ['error', ...browserOnly],
+    },
   },
   {
     // Metro and Jest load their configuration, mocks and images with `require`.

@@ -2,13 +2,27 @@ import type { ExpoConfig } from 'expo/config'
 import { version } from '../../package.json'
 import brand from './assets/brand.json'
 
+const environment: Record<string, string | undefined> = process.env
+
+const STORE_SETTINGS = ['APP_ID', 'GOOGLE_MAPS_ANDROID_KEY', 'GOOGLE_MAPS_IOS_KEY']
+
+// A build number marks a build for the stores, which would start without these and then not work.
+if (environment.BUILD_NUMBER) {
+  const lacking = STORE_SETTINGS.filter((name) => !environment[name])
+  if (!environment.EXPO_PUBLIC_SERVER_URL?.startsWith('https://')) {
+    lacking.push('an https:// address in EXPO_PUBLIC_SERVER_URL')
+  }
+  if (!/^[1-9]\d*$/.test(environment.BUILD_NUMBER)) lacking.push('a whole number in BUILD_NUMBER')
+  if (lacking.length > 0) throw new Error(`A store build needs ${lacking.join(', ')}.`)
+}
+
 const {
   APP_ID = 'com.example.romp',
   BUILD_NUMBER = '1',
   EXPO_PUBLIC_SERVER_URL,
   GOOGLE_MAPS_ANDROID_KEY,
   GOOGLE_MAPS_IOS_KEY,
-}: Record<string, string | undefined> = process.env
+} = environment
 
 const WEB_PATH = '/app'
 
@@ -29,6 +43,9 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     buildNumber: BUILD_NUMBER,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      NSLocalNetworkUsageDescription: `${brand.name} looks on this network only when its server is there.`,
+    },
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
   },
   android: {

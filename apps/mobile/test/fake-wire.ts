@@ -34,6 +34,11 @@ export class FakeWire {
     this.closed = true
   }
 
+  open() {
+    this.closed = false
+    this.listeners.get('open')?.({ data: undefined })
+  }
+
   deliver(...events: ProducedEvent[]) {
     this.deliverText(JSON.stringify(events))
   }

@@ -58,6 +58,7 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-linking', () => ({
   createURL: (path: string) => `romp://${path.replace(/^\//, '')}`,
   getInitialURL: jest.fn(() => Promise.resolve(null)),
+  addEventListener: jest.fn(),
   openURL: jest.fn(() => Promise.resolve(true)),
   openSettings: jest.fn(() => Promise.resolve()),
 }))
@@ -117,6 +118,9 @@ jest.mock('react-native-maps', () => {
     PROVIDER_GOOGLE: 'google',
   }
 })
+
+// No modal is presented here, so there is none to wait for.
+jest.mock('@/services/modal-turn', () => ({ afterModalLeaves: (act: () => void) => act() }))
 
 // Skia draws for real in a test file that begins with `@jest-environment ./test/skia-environment.js`.
 require('@shopify/react-native-skia/jestSetup.js')

@@ -1,14 +1,4 @@
-import { useEffect, useEffectEvent } from 'react'
-import { BackHandler } from 'react-native'
+import { useBackPress } from './use-back-press'
 
-/** Takes Android's back button, for a step that is not a screen of its own. */
-export function useHardwareBack(goBack: () => void) {
-  const onBack = useEffectEvent(goBack)
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack()
-      return true
-    })
-    return () => subscription.remove()
-  }, [])
-}
+/** Takes Android's back button, but not a browser's Escape, for a step that is not a screen. */
+export const useHardwareBack = (goBack: () => void) => useBackPress(true, goBack)

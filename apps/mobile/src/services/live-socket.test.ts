@@ -102,6 +102,16 @@ test('it rests offline, and connects at once when the network or the app returns
   expect([socket.status.getState(), FakeWire.all.length]).toEqual(['reconnecting', 3])
 })
 
+test('a wire that opens after it was given up is closed again', () => {
+  const { socket } = liveSocket()
+  timeToReconnect()
+  const abandoned = FakeWire.latest
+  socket.wake()
+  abandoned.open()
+  FakeWire.latest.open()
+  expect([abandoned.closed, FakeWire.latest.closed]).toEqual([true, false])
+})
+
 test('a refused token ends it for good', () => {
   const { onTokenRefused } = liveSocket()
   FakeWire.latest.drop(CLOSE_CODE.signedOut)

@@ -23,7 +23,7 @@ export type SocketStatus = 'live' | 'reconnecting' | 'offline'
 export interface Wire {
   addEventListener(type: 'message', listener: (event: { data: unknown }) => void): void
   addEventListener(type: 'close', listener: (event: { code?: number }) => void): void
-  addEventListener(type: 'error', listener: () => void): void
+  addEventListener(type: 'open' | 'error', listener: () => void): void
   send(data: string): void
   close(): void
 }
@@ -129,6 +129,10 @@ export class LiveSocket {
     const wire = new surroundings.WebSocket(surroundings.url, [SOCKET_PROTOCOL, token])
     this.wire = wire
     this.after(HELLO_LIMIT_MS, () => this.retry())
+    // Android ignores `close` on a socket that is still connecting, and opens it all the same.
+    wire.addEventListener('open', () => {
+      if (wire !== this.wire) wire.close()
+    })
     wire.addEventListener('message', ({ data }) => {
       if (wire === this.wire) this.receive(data)
     })

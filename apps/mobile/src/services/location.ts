@@ -23,18 +23,20 @@ let fixedAt = 0
 
 onSessionEnd(() => useDeviceLocation.setState({ fix: null }))
 
-async function readFix(): Promise<Point> {
-  // `maximumAge` is the browser's option, where the default would accept a fix of any age.
+async function readFix(ask: boolean): Promise<Point> {
+  // `maximumAge` and `timeout` are the browser's, where the default accepts a fix of any age.
   const options = {
     accuracy: Location.Accuracy.Balanced,
     maximumAge: FIX_LIFE_MS,
     timeout: MINUTE / 4,
+    // Closing Android's "Turn on location?" is a return to the foreground, which reads again.
+    mayShowUserSettingsDialog: ask,
   }
   const { coords } = await Location.getCurrentPositionAsync(options)
   return { lat: coords.latitude, lng: coords.longitude }
 }
 
-/** Null when permission is refused or no position comes. Only `ask` shows the system's prompt. */
+/** Null when permission is refused or no position comes. Only `ask` shows the system's prompts. */
 export async function locate({ ask = false } = {}): Promise<Point | null> {
   try {
     const { granted, status } = await (ask
@@ -45,7 +47,7 @@ export async function locate({ ask = false } = {}): Promise<Point | null> {
     useDeviceLocation.setState({ permission: granted ? 'granted' : refusal, fix: known })
     if (!granted || (known && Date.now() - fixedAt < FIX_LIFE_MS)) return known
 
-    const fresh = await readFix()
+    const fresh = await readFix(ask)
     const fix = known && metresBetween(known, fresh) < LEAST_MOVE_M ? known : fresh
     fixedAt = Date.now()
     useDeviceLocation.setState({ fix })
