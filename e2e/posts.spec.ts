@@ -45,7 +45,7 @@ test('acceptance check 4: Check-in shows at the park, through Compose', async ({
 }) => {
   const park = await server.addPlace({ name: 'Cedar Run' })
   const watcher = await phone(await server.signUp('Ben'), `/app/parks/${park.id}`)
-  await expect(watcher.getByText('No check-ins').first()).toBeVisible()
+  await expect(watcher.getByTestId('park-status')).toContainText('No check-ins')
 
   const page = await phone(await walker(server), '/app/compose', { at: north(3) })
   await pick(
@@ -64,7 +64,7 @@ test('acceptance check 4: Check-in shows at the park, through Compose', async ({
   const roster = watcher.getByTestId('roster-row')
   await expect(roster).toContainText('Biscuit')
   await server.pass(CHECK_IN_MS)
-  await expect(watcher.getByText('No check-ins').first()).toBeVisible()
+  await expect(watcher.getByTestId('park-status')).toContainText('No check-ins')
   await expect(roster).toHaveCount(0)
   await button(page, 'Refresh').click()
   await expect(page.getByTestId('post-card')).toContainText('Was here')

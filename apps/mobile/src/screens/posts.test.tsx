@@ -94,7 +94,7 @@ describe('Home', () => {
     })
     await screen.findByText('Follow dogs or post a visit')
     const draft = { caption: 'Mud!', media: [], park, placeId: park.id, dogId: idOf(100) }
-    await act(() => postWrites.add({ ...draft, visitStatus: 'here_now' }))
+    await act(() => Promise.resolve(postWrites.add({ ...draft, visitStatus: 'here_now' })))
     await screen.findByText('Not sent. Not today')
     expect(screen.getByText('Mud!')).toBeOnTheScreen()
 
