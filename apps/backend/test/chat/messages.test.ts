@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { MAX_MESSAGE_LENGTH, MESSAGE_LIMIT, MINUTE, SECOND } from '@romp/shared'
+import { DAY, MAX_MESSAGE_LENGTH, MESSAGE_LIMIT, MINUTE, SECOND } from '@romp/shared'
+import { eq } from 'drizzle-orm'
 import { describe, expect, it, vi } from 'vitest'
+import { uploads } from '../../src/db/schema/media'
 import { spend } from '../../src/services/limits/limits'
 import { chatPair, greet, ping, say } from '../support/chat'
 import { fileStatus, uploadPhoto } from '../support/media'
@@ -212,4 +214,14 @@ describe('access', () => {
     expect(await fileStatus(server, sent.photoUrl ?? '')).toBe(404)
     expect((await history(kim, id))[1]).toMatchObject({ seq: 2, body: null, photoUrl: null })
   })
+})
+
+it('deletes the photos that were sent to someone when their account is purged', async () => {
+  const { sam, kim, threadId: id } = await chatPair(server)
+  const body = { clientId: randomUUID(), photoUrl: await uploadPhoto(server, sam) }
+  await sam.call('sendMessage', { params: { id }, body })
+  await kim.call('deleteMe')
+  await server.pass(30 * DAY)
+  await server.sweep()
+  expect(await server.ctx.db.$count(uploads, eq(uploads.ownerId, sam.id))).toBe(0)
 })

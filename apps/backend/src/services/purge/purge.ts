@@ -6,6 +6,7 @@ import { dogs } from '../../db/schema/dogs'
 import { rateCounters } from '../../db/schema/limits'
 import { forgetAdminTarget } from '../admin/log'
 import { forgetPerson, hasUnsettledMoney } from '../bookings/leaving'
+import { releasePhotosSentTo } from '../chat/changing'
 import { releaseAllMediaOf } from '../media/removal'
 
 /** Long enough that deleting an account does not wipe out a report of abuse before it is read. */
@@ -27,6 +28,7 @@ function purgeAccount(ctx: Context, userId: string): Promise<void> {
     await forgetPerson(ctx, userId)
     await forgetAdminTarget(ctx, userId)
     await releaseAllMediaOf(ctx, userId)
+    await releasePhotosSentTo(ctx, userId)
     await ctx.db.delete(rateCounters).where(like(rateCounters.key, `%${userId}%`))
     // Left to the cascade, a booking would lose its owner while it still named their deleted dog.
     await ctx.db.delete(dogs).where(eq(dogs.ownerId, userId))
