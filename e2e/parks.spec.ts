@@ -35,7 +35,7 @@ test('acceptance check 4: check-in shows at the park, through the Check in butto
 
   await expect(rows(hers)).toHaveText([/Biscuit.*Beagle.*Just arrived/])
   await expect(status(hers)).toContainText(/Quiet.*Live.*1 dog/)
-  await expect(his.getByText('90 min left')).toBeVisible()
+  await expect(his.getByRole('button', { name: '90 min left' })).toBeVisible()
   await expectAccessible(hers)
 
   await server.pass(85 * MINUTE)
@@ -132,7 +132,7 @@ test('a check-in made offline waits, and goes up as "Was here" if it waits too l
 
   await setOffline(true)
   await checkIn(page, 'Friends', 'Biscuit')
-  await expect(page.getByText('Waiting for a signal')).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Waiting for a signal' })).toBeVisible()
   await expect(status(page)).toContainText('Offline')
   await setOffline(false)
   await expect(rows(page)).toHaveText([/Biscuit/])
@@ -154,7 +154,7 @@ test('far from the park it asks first, and each of two dogs is two taps', async 
   const sam = await server.signUp('Sam', { audience: 'everyone' })
   await Promise.all([sam.addDog('Pip'), sam.addDog('Moss')])
   const page = await phone(sam, pathOf(park), { at: { ...HOME, lat: HOME.lat + 0.03 } })
-  await expect(page.getByText(/^2\.1 mi/)).toBeVisible()
+  await expect(page.getByText('2.1 mi · New York')).toBeVisible()
 
   await press(page, 'Check in')
   await expect(page.getByRole('button', { name: 'Check in both' })).toBeVisible()
