@@ -58,7 +58,7 @@ export function RosterRow({ entry: { dog, owner, isFriend, arrivedAt }, isMine, 
       {!isMine && (
         <>
           <Touchable
-            aria-label={`${owner.displayName}, ${dog.name}'s owner`}
+            accessibilityHint={`Opens the profile of ${dog.name}'s owner`}
             style={styles.owner}
             onPress={() => navigation.navigate('UserProfile', { userId: owner.id })}
           >
