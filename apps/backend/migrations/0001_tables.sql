@@ -43,6 +43,30 @@ CREATE TABLE "admin_actions" (
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "kept_parks" (
+	"place_id" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "listing_claims" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"client_id" uuid NOT NULL,
+	"place_id" text NOT NULL,
+	"contact_name" text NOT NULL,
+	"email" text NOT NULL,
+	"phone" text NOT NULL,
+	"evidence" text NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "reset_links" (
+	"user_id" uuid PRIMARY KEY NOT NULL,
+	"token_hash" text NOT NULL,
+	"replaces" text NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "reset_links_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
 CREATE TABLE "assistant_messages" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"seq" bigint GENERATED ALWAYS AS IDENTITY (sequence name "assistant_messages_seq_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
@@ -452,6 +476,9 @@ CREATE TABLE "lost_reports" (
 --> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "admin_actions" ADD CONSTRAINT "admin_actions_admin_id_users_id_fk" FOREIGN KEY ("admin_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "kept_parks" ADD CONSTRAINT "kept_parks_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "listing_claims" ADD CONSTRAINT "listing_claims_place_id_places_id_fk" FOREIGN KEY ("place_id") REFERENCES "public"."places"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reset_links" ADD CONSTRAINT "reset_links_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_messages" ADD CONSTRAINT "assistant_messages_dog_id_dogs_id_fk" FOREIGN KEY ("dog_id") REFERENCES "public"."dogs"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "assistant_usage" ADD CONSTRAINT "assistant_usage_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -511,6 +538,9 @@ CREATE INDEX "users_closed_index" ON "users" USING btree ("closed_at") WHERE clo
 CREATE INDEX "admin_actions_time_index" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "admin_actions_admin_index" ON "admin_actions" USING btree ("admin_id");--> statement-breakpoint
 CREATE INDEX "admin_actions_target_index" ON "admin_actions" USING btree ("target_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "listing_claims_client_index" ON "listing_claims" USING btree ("place_id","client_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "listing_claims_approved_index" ON "listing_claims" USING btree ("place_id") WHERE status = 'approved';--> statement-breakpoint
+CREATE INDEX "listing_claims_status_index" ON "listing_claims" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "assistant_messages_user_index" ON "assistant_messages" USING btree ("user_id","seq");--> statement-breakpoint
 CREATE INDEX "assistant_messages_dog_index" ON "assistant_messages" USING btree ("dog_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "assistant_messages_client_index" ON "assistant_messages" USING btree ("user_id","client_id");--> statement-breakpoint

@@ -1,1 +1,5 @@
+export * from './accounts'
+export * from './claims'
 export * from './contract'
+export * from './moderation'
+export * from './place-import'

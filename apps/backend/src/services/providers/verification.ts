@@ -1,5 +1,5 @@
 import { and, count, desc, eq } from 'drizzle-orm'
-import type { VerificationStatus } from '@romp/shared'
+import type { AdminAction, VerificationStatus } from '@romp/shared'
 import { transact, type Context } from '../../context'
 import { olderThan, pageOf, type PageRequest } from '../../db/pages'
 import { providerProfiles } from '../../db/schema/providers'
@@ -40,7 +40,7 @@ export async function listApplications(
 interface Decision {
   verification: 'verified' | 'rejected'
   rejectionReason: string | null
-  action: string
+  action: AdminAction
   title: string
   body: string
 }
