@@ -75,6 +75,7 @@ export async function liveFullLife(server: TestServer) {
   })
   await admin.call('rejectProvider', { params: { userId: person.id }, body: { reason: MARK } })
   await admin.call('verifyProvider', { params: { userId: person.id } })
+  await admin.call('makeResetLink', byId(person))
   const bought = await sitter.call(
     'acceptBooking',
     byId(await person.request({ inHours: 1, notes: MARK })),
