@@ -69,9 +69,9 @@ function merge(a: PinGroup, b: PinGroup): PinGroup {
   }
 }
 
-/** On a map of dog parks, "Tompkins Square Park Dog Run" is clear without its last words. */
+/** On a map of dog parks, "Tompkins Square Park Dog Run" is clear without "Dog Run". */
 const shortName = (name: string) =>
-  name.replace(/(\S{4}) (dog (park|run|area)s?|off-leash area)( \(.*\))?$/i, '$1')
+  name.replace(/(\S{4}) (dog (park|run|area|meadow)s?|off-leash area)\b/i, '$1')
 
 function withNames(groups: PinGroup[], size: number): PinGroup[] {
   const taken = groups.map((group) => markerBox(group, 4))
