@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test'
 import { chatPair, greet, ping, say } from '@romp/backend/test/support/chat'
 import { smallPhoto } from '@romp/backend/test/support/media'
 import { PASSWORD } from '@romp/backend/test/support/server'
-import { HOUR, MINUTE, SECOND } from '@romp/shared'
+import { HOUR, MESSAGES_PAGE_SIZE, MINUTE, SECOND } from '@romp/shared'
 import { expect, expectAccessible, test } from './support/fixtures'
 
 const composer = (page: Page) => page.getByRole('textbox', { name: 'Message' })
@@ -229,4 +229,37 @@ test('nothing of an account that signs out with writes waiting is shown, kept or
   await expect(page.getByText('No messages yet')).toBeVisible()
   expect(await saved()).not.toMatch(new RegExp(`A secret|${sam.id}|${kim.id}`))
   expect((await kim.call('listMessages', { params: { id: threadId } })).items).toHaveLength(1)
+})
+
+test('history comes in pages, a message can be deleted, and its reader blocked', async ({
+  server,
+  phone,
+  allowedErrors,
+}) => {
+  allowedErrors.push(/status of 404/)
+  const { sam, threadId } = await chatPair(server)
+  for (let count = 1; count <= MESSAGES_PAGE_SIZE; count++)
+    await say(sam, threadId, `Note ${count}`)
+  const page = await phone(sam, `/app/chat/${threadId}`)
+  const choose = async (name: string, confirmation: string) => {
+    await page.getByRole('button', { name }).click()
+    await page
+      .getByRole('dialog', { name: /\?$/ })
+      .getByRole('button', { name: confirmation })
+      .click()
+  }
+  await bubbles(page).first().click()
+  await choose('Delete', 'Delete')
+  await expect(page.getByText('Message deleted').last()).toBeVisible()
+
+  await bubbles(page).first().hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, -5000)
+    await expect(page.getByTestId('bubble-theirs')).toBeInViewport({ timeout: SECOND / 4 })
+  }).toPass()
+
+  await page.getByRole('button', { name: 'More' }).click()
+  await choose('Block Kim', 'Block')
+  await page.getByRole('tab', { name: 'Inbox' }).click()
+  await expect(page.getByText('No messages yet')).toBeVisible()
 })

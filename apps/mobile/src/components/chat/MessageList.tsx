@@ -1,7 +1,7 @@
 import { Chat, defaultTheme, type MessageType } from '@flyerhq/react-native-chat-ui'
 import { isSameDay } from 'date-fns'
 import { useMemo, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, type NativeScrollEvent } from 'react-native'
 import { formatDate, formatTime } from '@/lib/format'
 import { serverNow } from '@/services/clock'
 import { space, typeScale, useTheme } from '@/theme'
@@ -16,6 +16,10 @@ const noComposer = () => null
 
 const momentOf = (time: number) =>
   `${isSameDay(time, serverNow()) ? 'Today' : formatDate(time)} · ${formatTime(time)}`
+
+/** Within a screen of the oldest message. The list is inverted, so that is its far end. */
+const isNearTop = ({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent) =>
+  contentSize.height - contentOffset.y < 2 * layoutMeasurement.height
 
 function useChatTheme() {
   const { colors } = useTheme()
@@ -71,10 +75,11 @@ export function MessageList({ lines, top, onTopReached, onPress, onLongPress }: 
       onSendPress={noComposer}
       onMessagePress={(message) => withLine(message, onPress)}
       onMessageLongPress={(message) => withLine(message, onLongPress)}
-      onEndReached={() => Promise.resolve(onTopReached())}
       flatListProps={{
         contentContainerStyle: styles.content,
         ListFooterComponent: top,
+        // The library's `onEndReached` ignores a fling that lands right at the end.
+        onScroll: ({ nativeEvent }) => isNearTop(nativeEvent) && onTopReached(),
         initialNumToRender: 16,
         keyboardShouldPersistTaps: 'handled',
       }}
