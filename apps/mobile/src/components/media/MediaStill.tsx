@@ -30,5 +30,6 @@ export const frameRatioOf = ({ width, height }: MediaItem) =>
 const useStyles = themedStyles((colors) => ({
   stage: { backgroundColor: colors.stage },
   tint: { backgroundColor: colors.tint },
-  picture: { flex: 1, backgroundColor: 'transparent' },
+  // A browser would drag the image itself, in place of turning the page.
+  picture: { flex: 1, backgroundColor: 'transparent', pointerEvents: 'none' },
 }))

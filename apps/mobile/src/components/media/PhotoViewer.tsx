@@ -26,6 +26,7 @@ export function PhotoViewer({ urls, index, onClose }: Props) {
             url={url}
             alt={`Photo ${page.index + 1} of ${urls.length}`}
             contentFit="contain"
+            draggable={false}
             style={styles.whole}
           />
         )}

@@ -1,8 +1,8 @@
 import { thumbUrlOf, type Comment, type Person } from '@romp/shared'
 import Ellipsis from 'lucide-react-native/icons/ellipsis'
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-import { Avatar, IconButton, Row, Stack, Text, Touchable } from '@/components/ui'
+import { StyleSheet, View } from 'react-native'
+import { Avatar, IconButton, Row, Text, Touchable } from '@/components/ui'
 import { useMe } from '@/hooks/api/account'
 import { useUnsentComments } from '@/hooks/api/comments'
 import { useNow } from '@/hooks/use-now'
@@ -11,6 +11,8 @@ import { useAppNavigation } from '@/navigation'
 import { space } from '@/theme'
 import { useCommentMenu } from './PostActionsHost'
 import { UnsentStatus } from './UnsentStatus'
+
+const AVATAR = 32
 
 interface FrameProps {
   author: Person
@@ -24,25 +26,28 @@ function CommentFrame({ author, body, facts, action, children }: FrameProps) {
   const navigation = useAppNavigation()
   const { id, displayName, avatarUrl } = author
   return (
-    <Row align="flex-start" gap="xs" testID="comment" style={styles.row}>
-      <Touchable
-        aria-label={`${displayName}’s profile`}
-        onPress={() => navigation.navigate('UserProfile', { userId: id })}
-      >
-        <Avatar size={32} name={displayName} url={avatarUrl && thumbUrlOf(avatarUrl)} />
-      </Touchable>
-      <Stack grow gap="none">
-        <Text variant="small" color="textSecondary">
-          <Text variant="small" bold>
+    <View testID="comment" style={styles.comment}>
+      <Row gap="none">
+        <Touchable
+          wide
+          style={styles.author}
+          onPress={() => navigation.navigate('UserProfile', { userId: id })}
+        >
+          <Avatar size={AVATAR} name={displayName} url={avatarUrl && thumbUrlOf(avatarUrl)} />
+          <Text variant="small" bold numberOfLines={1}>
             {displayName}
           </Text>
-          {facts}
-        </Text>
+          <Text variant="small" color="textSecondary" style={styles.facts}>
+            {facts}
+          </Text>
+        </Touchable>
+        {action}
+      </Row>
+      <View style={styles.body}>
         <Text selectable>{body}</Text>
         {children}
-      </Stack>
-      {action}
-    </Row>
+      </View>
+    </View>
   )
 }
 
@@ -53,7 +58,7 @@ export function CommentRow({ comment }: { comment: Comment }) {
     <CommentFrame
       author={comment.author}
       body={comment.body}
-      facts={` · ${formatAgo(comment.createdAt, now)}${comment.edited ? ' · Edited' : ''}`}
+      facts={`${formatAgo(comment.createdAt, now)}${comment.edited ? ' · Edited' : ''}`}
       action={
         <IconButton
           icon={Ellipsis}
@@ -76,5 +81,14 @@ export function UnsentComments({ postId }: { postId: string }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+  comment: { paddingBottom: space.sm, paddingLeft: space.lg, paddingRight: space.xs },
+  author: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+  },
+  facts: { flexShrink: 0 },
+  body: { marginLeft: AVATAR + space.sm, marginRight: space.md },
 })

@@ -8,7 +8,6 @@ import { useAppNavigation } from '@/navigation'
 import { space } from '@/theme'
 import { PostHeader } from './PostHeader'
 import { PostReactions } from './PostReactions'
-import { describePost } from './words'
 
 export const PostCard = memo(function PostCard({ post }: { post: Post }) {
   const navigation = useAppNavigation()
@@ -18,9 +17,13 @@ export const PostCard = memo(function PostCard({ post }: { post: Post }) {
     <Card flush testID="post-card">
       <PostHeader post={post} />
       {(!!first || !!post.caption) && (
-        <Touchable wide aria-label={post.caption ? undefined : describePost(post)} onPress={open}>
+        <Touchable wide onPress={open}>
           {first && (
-            <View style={{ aspectRatio: frameRatioOf(first) }}>
+            <View
+              role="img"
+              aria-label={first.type === 'video' ? 'Video' : 'Photo'}
+              style={{ aspectRatio: frameRatioOf(first) }}
+            >
               <MediaStill item={first} />
               {post.media.length > 1 && <PageCount page={1} of={post.media.length} />}
             </View>

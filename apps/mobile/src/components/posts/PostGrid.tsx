@@ -19,7 +19,7 @@ export function PostGrid({ posts }: { posts: Post[] }) {
         return (
           <Touchable
             key={post.id}
-            aria-label={describePost(post)}
+            aria-label={first && describePost(post)}
             style={styles.cell}
             onPress={() => navigation.navigate('PostDetail', { postId: post.id })}
           >

@@ -17,7 +17,7 @@ export function PostHeader({ post, onDeleted }: { post: Post; onDeleted?: () => 
   const now = useNow()
   const { dog, author } = post
   const picture = dog ? dog.photoUrl : author.avatarUrl
-  const facts = [dog && author.displayName, whenOf(post, now), post.edited && 'Edited']
+  const facts = [whenOf(post, now), post.edited && 'Edited', dog && author.displayName]
   const openProfile = () =>
     dog
       ? navigation.navigate('DogProfile', { dogId: dog.id })
@@ -32,7 +32,7 @@ export function PostHeader({ post, onDeleted }: { post: Post; onDeleted?: () => 
             <Text bold numberOfLines={1}>
               {nameOf(post)}
             </Text>
-            <Text variant="small" color="textSecondary" numberOfLines={2}>
+            <Text variant="small" color="textSecondary" numberOfLines={1}>
               {facts.filter(Boolean).join(' · ')}
             </Text>
           </Stack>
@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   header: { paddingTop: space.md, paddingLeft: space.lg, paddingRight: space.xs },
   alone: { paddingBottom: space.md },
   author: { ...inLine, flex: 1, gap: space.md },
-  visit: { ...inLine, gap: space.sm, paddingRight: space.md },
+  visit: { ...inLine, gap: space.sm, paddingRight: space.md, paddingVertical: space.sm },
 })

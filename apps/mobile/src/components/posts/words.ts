@@ -10,6 +10,6 @@ export const whenOf = ({ day, createdAt }: Post, now: number) =>
 
 /** What a screen reader says of a post's tile. */
 export function describePost(post: Post): string {
-  const kind = { photo: 'Photo', video: 'Video', text: 'Post' }[post.media[0]?.type ?? 'text']
+  const kind = post.media[0]?.type === 'video' ? 'Video' : 'Photo'
   return [`${kind} by ${nameOf(post)}`, post.caption.slice(0, 80)].filter(Boolean).join(': ')
 }
