@@ -24,3 +24,12 @@ export function parseDollars(typed: string): number | null {
   const match = /^\$?(\d{1,9})(?:[.,](\d{0,2}))?$/.exec(typed.trim())
   return match && Number(match[1]) * 100 + Number((match[2] ?? '').padEnd(2, '0'))
 }
+
+/** What an admin may give as a partial refund: something, but not everything. */
+export function partialRefundRange(chargedCents: number, minRefundCents: number) {
+  const [least, most] = [Math.max(1, minRefundCents), Math.max(0, chargedCents - 1)]
+  return {
+    holds: (cents = 0) => cents >= least && cents <= most,
+    hint: `Enter from ${formatCents(least)} to ${formatCents(most)}`,
+  }
+}

@@ -1,6 +1,6 @@
 import { and, desc, isNotNull, isNull } from 'drizzle-orm'
 import type { z } from 'zod'
-import { formatCents, type DisputeStatus, type resolutionInput } from '@romp/shared'
+import { partialRefundRange, type DisputeStatus, type resolutionInput } from '@romp/shared'
 import type { Context } from '../../context'
 import { olderThan, pageOf, type PageRequest } from '../../db/pages'
 import { bookings } from '../../db/schema/bookings'
@@ -46,10 +46,9 @@ export async function listDisputes(ctx: Context, query: PageRequest & { status: 
 function refundFor(booking: BookingRecord, { outcome, refundCents = 0 }: Resolution): number {
   if (outcome === 'full') return booking.chargedCents
   if (outcome === 'none') return booking.refundCents
-  const least = Math.max(1, minRefundOf(booking))
-  const most = booking.chargedCents - 1
-  if (refundCents >= least && refundCents <= most) return refundCents
-  throw invalid('refundCents', `Enter from ${formatCents(least)} to ${formatCents(most)}`)
+  const range = partialRefundRange(booking.chargedCents, minRefundOf(booking))
+  if (range.holds(refundCents)) return refundCents
+  throw invalid('refundCents', range.hint)
 }
 
 /** A refund ends the booking. Without one, a booking that was under way carries on. */
