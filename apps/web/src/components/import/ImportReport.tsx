@@ -33,7 +33,12 @@ function Rows({ caption, head, rows }: { caption: string; head: string[]; rows: 
 
 export function ImportReport({ outcome }: { outcome: ImportOutcome }) {
   const { added, updated, unchanged, skipped, firstPlaces, firstSkipped, notes } = outcome
-  const totals = { New: added, Changed: updated - unchanged, Unchanged: unchanged, Skipped: skipped }
+  const totals = {
+    New: added,
+    Changed: updated - unchanged,
+    Unchanged: unchanged,
+    Skipped: skipped,
+  }
   return (
     <>
       <dl className="grid grid-cols-2 gap-2 sm:grid-cols-4">

@@ -7,7 +7,13 @@ const TONES = {
   danger: 'text-danger',
 }
 
-export function Badge({ tone = 'plain', children }: { tone?: keyof typeof TONES; children: ReactNode }) {
+export function Badge({
+  tone = 'plain',
+  children,
+}: {
+  tone?: keyof typeof TONES
+  children: ReactNode
+}) {
   return (
     <span
       className={`shrink-0 rounded-full border border-current px-2 py-0.5 text-xs font-semibold ${TONES[tone]}`}

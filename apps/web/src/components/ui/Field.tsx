@@ -39,8 +39,12 @@ export function Field({ name, label, help, rows, options, ...input }: Props) {
           ))}
         </select>
       )}
-      {!options && (rows ? <textarea rows={rows} {...control} /> : <input {...input} {...control} />)}
-      <p id={`${id}-note`} className={`text-sm empty:hidden ${error ? 'text-danger' : 'text-muted'}`}>
+      {!options &&
+        (rows ? <textarea rows={rows} {...control} /> : <input {...input} {...control} />)}
+      <p
+        id={`${id}-note`}
+        className={`text-sm empty:hidden ${error ? 'text-danger' : 'text-muted'}`}
+      >
         {error?.message ?? help}
       </p>
     </div>

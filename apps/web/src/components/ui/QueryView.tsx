@@ -11,7 +11,11 @@ interface Props<Data> {
 }
 
 /** A query's data, with its loading and error states. Data that failed to refresh stays shown. */
-export function QueryView<Data>({ query, failure = 'This could not be loaded', children }: Props<Data>) {
+export function QueryView<Data>({
+  query,
+  failure = 'This could not be loaded',
+  children,
+}: Props<Data>) {
   const { data, error, refetch } = query
   const shape = 'h-32 rounded-2xl bg-tint motion-safe:animate-pulse'
   return (

@@ -38,7 +38,8 @@ export function Queue<const Status extends string, Item extends ListItem>({
   const [counts, setCounts] = useState(fresh)
   if (fresh && fresh !== counts) setCounts(fresh)
 
-  const choose = (tab: string) => setParams({ ...Object.fromEntries(params), tab }, { replace: true })
+  const choose = (tab: string) =>
+    setParams({ ...Object.fromEntries(params), tab }, { replace: true })
 
   return (
     <Tabs.Root value={status} onValueChange={choose}>

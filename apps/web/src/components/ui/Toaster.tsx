@@ -16,7 +16,10 @@ export function toast(text: string): void {
 export function Toaster() {
   const { text } = useToast()
   return (
-    <div aria-live="polite" className="pointer-events-none fixed inset-x-4 bottom-6 flex justify-center">
+    <div
+      aria-live="polite"
+      className="pointer-events-none fixed inset-x-4 bottom-6 flex justify-center"
+    >
       {text && (
         <p className="flex items-center gap-2 rounded-xl bg-ink px-4 py-3 text-page">
           <Check size={18} className="shrink-0" /> {text}

@@ -32,7 +32,11 @@ export function AccountsPage() {
             subtitle={`Joined ${formatTime(account.createdAt)}`}
             badges={<AccountBadges account={account} />}
             actions={
-              account.suspendedAt ? <LiftSuspension account={account} /> : <Actions account={account} />
+              account.suspendedAt ? (
+                <LiftSuspension account={account} />
+              ) : (
+                <Actions account={account} />
+              )
             }
           />
         )}

@@ -1,6 +1,13 @@
 import { useWatch } from 'react-hook-form'
 import { z } from 'zod'
-import { formatCents, parseDollars, partialRefundRange, resolutionInput, SERVICE_TERMS, type Answer } from '@romp/shared'
+import {
+  formatCents,
+  parseDollars,
+  partialRefundRange,
+  resolutionInput,
+  SERVICE_TERMS,
+  type Answer,
+} from '@romp/shared'
 import { Page } from '../../components/layout/Page'
 import { ActionDialog } from '../../components/ui/ActionDialog'
 import { Field } from '../../components/ui/Field'

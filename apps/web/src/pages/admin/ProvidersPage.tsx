@@ -9,7 +9,11 @@ import { formatTime } from '../../lib/format'
 import { request } from '../../services/http'
 
 const TABS = [
-  { status: 'pending', label: 'Waiting', empty: 'Applications appear here once they have a document.' },
+  {
+    status: 'pending',
+    label: 'Waiting',
+    empty: 'Applications appear here once they have a document.',
+  },
   { status: 'verified', label: 'Verified', empty: 'Nobody has been verified yet.' },
   { status: 'rejected', label: 'Turned down', empty: 'Nobody has been turned down.' },
   { status: 'draft', label: 'No documents', empty: 'Every profile has been sent in.' },

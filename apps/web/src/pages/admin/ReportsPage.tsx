@@ -58,7 +58,11 @@ function Report({ report }: { report: QueuedReport }) {
         Settled: resolvedAt && formatTime(resolvedAt),
       }}
       actions={
-        state === 'open' ? <Verdicts report={report} /> : canLift && <LiftSuspension account={author} />
+        state === 'open' ? (
+          <Verdicts report={report} />
+        ) : (
+          canLift && <LiftSuspension account={author} />
+        )
       }
     />
   )
@@ -67,7 +71,8 @@ function Report({ report }: { report: QueuedReport }) {
 function Verdicts({ report }: { report: QueuedReport }) {
   const { author } = report
   const { noun, removal } = TARGETS[report.targetType]
-  const resolve = (body: Partial<ReportVerdict>) => request('resolveReport', { params: report, body })
+  const resolve = (body: Partial<ReportVerdict>) =>
+    request('resolveReport', { params: report, body })
   return (
     <>
       {!author.closedAt && (

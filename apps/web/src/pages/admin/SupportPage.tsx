@@ -19,7 +19,9 @@ export function SupportPage() {
     <Page title="Support" about="Premium members come first, then whoever has waited longest.">
       <Queue
         tabs={TABS}
-        load={({ status, cursor }) => request('listSupportQueue', { query: { state: status, cursor } })}
+        load={({ status, cursor }) =>
+          request('listSupportQueue', { query: { state: status, cursor } })
+        }
       >
         {(ticket) => <TicketCard ticket={ticket} sender={ticket.sender} />}
       </Queue>
@@ -47,7 +49,12 @@ function TicketCard({ ticket, sender }: { ticket: Ticket; sender: Person }) {
               act={(body) => request('answerTicket', { params: ticket, body })}
               done="Reply sent"
             >
-              <Field name="reply" label="Your reply" help="They are notified in the app." rows={6} />
+              <Field
+                name="reply"
+                label="Your reply"
+                help="They are notified in the app."
+                rows={6}
+              />
             </ActionDialog>
             <ActionDialog
               label="Close request"

@@ -32,7 +32,13 @@ interface Section {
 }
 
 export const SECTIONS: Section[] = [
-  { path: '/providers', label: 'Providers', icon: BadgeCheck, Page: ProvidersPage, queue: 'providers' },
+  {
+    path: '/providers',
+    label: 'Providers',
+    icon: BadgeCheck,
+    Page: ProvidersPage,
+    queue: 'providers',
+  },
   { path: '/reports', label: 'Reports', icon: Flag, Page: ReportsPage, queue: 'reports' },
   { path: '/disputes', label: 'Disputes', icon: Scale, Page: DisputesPage, queue: 'disputes' },
   { path: '/claims', label: 'Listing claims', icon: Store, Page: ClaimsPage, queue: 'claims' },

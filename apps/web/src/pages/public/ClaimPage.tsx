@@ -36,7 +36,11 @@ function Listings({ q }: { q: string }) {
             <ListingCard key={listing.id} listing={listing} />
           ))}
           {items.length === 0 && (
-            <Notice icon={SearchX} title="No listing found" help="Try fewer words, or the street." />
+            <Notice
+              icon={SearchX}
+              title="No listing found"
+              help="Try fewer words, or the street."
+            />
           )}
         </div>
       )}
