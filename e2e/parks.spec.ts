@@ -21,7 +21,10 @@ test('acceptance check 4: check-in shows at the park, through the Check in butto
 }) => {
   const park = await server.addPlace()
   const [sam, kim] = [await walker(server), await walker(server, 'Kim', 'Juno')]
-  const [his, hers] = await Promise.all([phone(sam, pathOf(park), { at: HOME }), phone(kim, '/health')])
+  const [his, hers] = await Promise.all([
+    phone(sam, pathOf(park), { at: HOME }),
+    phone(kim, '/health'),
+  ])
   await hers.clock.install({ time: Date.now() + 2 * HOUR })
   await hers.goto(pathOf(park))
   await expect(hers.getByText('No check-ins right now')).toBeVisible()
@@ -77,7 +80,10 @@ test('a change of audience, an unfollow and a block show on an open screen', asy
   await expect(hers.getByText('No check-ins right now')).toBeVisible()
 })
 
-test('Live is true: a dead connection, twenty reconnects, and one row', async ({ server, phone }) => {
+test('Live is true: a dead connection, twenty reconnects, and one row', async ({
+  server,
+  phone,
+}) => {
   const park = await server.addPlace()
   const [sam, kim] = [await walker(server), await walker(server, 'Kim', 'Juno')]
   const page = await phone(kim, '/health')
@@ -89,7 +95,8 @@ test('Live is true: a dead connection, twenty reconnects, and one row', async ({
   })
   await page.clock.install()
   await page.goto(pathOf(park))
-  const expectState = (word: string) => expect(status(page).getByText(word, { exact: true })).toBeVisible()
+  const expectState = (word: string) =>
+    expect(status(page).getByText(word, { exact: true })).toBeVisible()
   await expectState('Live')
 
   isDead = true
@@ -149,7 +156,10 @@ test('a check-in made offline waits, and goes up as "Was here" if it waits too l
     .toMatchObject([{ visitStatus: 'was_here' }])
 })
 
-test('far from the park it asks first, and each of two dogs is two taps', async ({ server, phone }) => {
+test('far from the park it asks first, and each of two dogs is two taps', async ({
+  server,
+  phone,
+}) => {
   const park = await server.addPlace()
   const sam = await server.signUp('Sam', { audience: 'everyone' })
   await Promise.all([sam.addDog('Pip'), sam.addDog('Moss')])

@@ -54,7 +54,8 @@ const openPark = () =>
     },
   })
 
-const watches = () => FakeWire.latest.sent.filter(({ type }) => type === 'watch')
+const watches = () =>
+  FakeWire.latest.sent.filter((frame) => JSON.stringify(frame).includes('"watch"'))
 
 it('lists friends first, and only counts the hidden dogs', async () => {
   await openPark()

@@ -70,5 +70,4 @@ export type CheckIn = z.output<typeof checkIn>
 export type RosterEntry = z.output<typeof rosterEntry>
 export type Roster = z.output<typeof roster>
 export type PastVisit = z.output<typeof pastVisit>
-export type UsualWeek = z.output<typeof usualWeek>
 export type ParkPreferences = z.output<typeof parkPreferences>

@@ -87,7 +87,6 @@ export const basemap = z.object({
 export type PlaceKind = z.output<typeof placeKind>
 export type OpeningHours = z.output<typeof openingHours>
 export type Place = z.output<typeof place>
-export type ListedPlace = z.output<typeof listedPlace>
 export type Outline = z.output<typeof outline>
 export type PlaceDetail = z.output<typeof placeDetail>
 export type City = z.output<typeof city>
