@@ -18,13 +18,7 @@ const SIDE_BY_SIDE = {
 }
 
 /** These fill the cores by themselves. */
-const workers = availableParallelism()
-const ONE_AT_A_TIME = {
-  embedded: () => tests.embedded({}, `--maxWorkers ${workers}`),
-  postgres: () => tests.postgres({}, `--maxWorkers ${workers}`),
-  screens: () => tests.screens({}, `--ci --maxWorkers ${workers}`),
-  browser: () => tests.browser(),
-}
+const ONE_AT_A_TIME = { test: () => run('npm test'), postgres: tests.postgres }
 
 const asked = process.argv.slice(2)
 const failed = []
@@ -48,7 +42,7 @@ await main(async () => {
   await step('CI', async () => {
     await install()
     await build()
-    await runChecks(SIDE_BY_SIDE, workers)
+    await runChecks(SIDE_BY_SIDE, availableParallelism())
     await runChecks(ONE_AT_A_TIME, 1)
     if (failed.length > 0) throw new Error(`Failed: ${failed.join(', ')}`)
   })
