@@ -15,6 +15,7 @@ const SIDE_BY_SIDE = {
   package: () => run('node scripts/check-package.js', quiet),
   format: () => run('prettier --check .', quiet),
   unused: () => run('knip', quiet),
+  docs: () => run('tsx scripts/write-api-reference.ts --check', quiet),
 }
 
 /** These fill the cores by themselves. */
