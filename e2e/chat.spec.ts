@@ -123,6 +123,15 @@ test('acceptance check 11: Presence timing', async ({ server, phone }) => {
   await page.goBack()
   await expect(page.getByRole('tab', { name: 'Inbox', exact: true })).toBeVisible()
 
+  await test.step('a start from the cache, before the server has answered', async () => {
+    await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('presence')
+    await page.route('**/threads?*', () => undefined)
+    await page.reload()
+    await expect(page.getByTestId('dot-recent')).toBeVisible()
+    await page.unrouteAll()
+    await page.reload()
+  })
+
   await phone(kim, '/app/inbox')
   const face = page.getByRole('button', { name: 'Active now Kim', exact: true })
   await expect(face).toBeVisible()

@@ -22,7 +22,7 @@ export const threadIdOf = (event: ThreadEvent) =>
 
 export const lastSeqOf = (thread: Thread) => thread.lastMessage?.seq ?? 0
 
-export const listedAt = (thread: Thread) => thread.lastMessageAt ?? thread.createdAt
+const listedAt = (thread: Thread) => thread.lastMessageAt ?? thread.createdAt
 
 function afterReading(thread: Thread, { readSeq, version, unreadCount }: EventOf<'thread.read'>) {
   if (readSeq <= thread.readSeq) return { thread, missed: false }
