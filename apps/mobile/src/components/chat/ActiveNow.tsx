@@ -7,7 +7,7 @@ import { useKnownThreads } from '@/hooks/api/threads'
 import { useAppNavigation } from '@/navigation'
 import { isActive, usePresence, usePresenceStore } from '@/store/presence'
 import { space, themedStyles } from '@/theme'
-import { PresenceAvatar } from './PresenceAvatar'
+import { PeerAvatar } from './PeerAvatar'
 
 const MAX_FACES = 30
 
@@ -16,7 +16,7 @@ const Face = memo(function Face({ thread: { id, peer } }: { thread: Thread }) {
   const navigation = useAppNavigation()
   return (
     <Touchable onPress={() => navigation.navigate('Chat', { threadId: id })} style={styles.face}>
-      <PresenceAvatar person={peer} presence={usePresence(peer.id)} size={56} />
+      <PeerAvatar person={peer} presence={usePresence(peer.id)} size={56} />
       <Text variant="caption" numberOfLines={1}>
         {peer.displayName.split(' ')[0]}
       </Text>

@@ -7,7 +7,7 @@ import { IconButton, Row, Stack, Text } from '@/components/ui'
 import { useAppNavigation } from '@/navigation'
 import { usePresence } from '@/store/presence'
 import { COLUMN_WIDTH } from '@/theme'
-import { PresenceAvatar } from './PresenceAvatar'
+import { PeerAvatar } from './PeerAvatar'
 import { PresenceWords } from './PresenceWords'
 
 /** A native header does not shrink a title of ours, so it is told what the buttons leave. */
@@ -18,7 +18,7 @@ function Title({ peer }: { peer: Person }) {
   const maxWidth = Math.min(useWindowDimensions().width, COLUMN_WIDTH) - BUTTONS_WIDTH
   return (
     <Row testID="chat-title" style={{ maxWidth }}>
-      <PresenceAvatar person={peer} presence={presence} size={32} />
+      <PeerAvatar person={peer} presence={presence} size={32} />
       <Stack gap="none" style={{ flexShrink: 1 }}>
         <Text bold role="heading" aria-level={1} numberOfLines={1} maxFontSizeMultiplier={1.2}>
           {peer.displayName}

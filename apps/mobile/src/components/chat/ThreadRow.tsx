@@ -7,7 +7,7 @@ import { formatAgo } from '@/lib/format'
 import { useAppNavigation } from '@/navigation'
 import { usePresence } from '@/store/presence'
 import { space } from '@/theme'
-import { PresenceAvatar } from './PresenceAvatar'
+import { PeerAvatar } from './PeerAvatar'
 
 function previewOf({ lastMessage, peer }: Thread): string {
   if (!lastMessage) return 'No messages yet'
@@ -38,7 +38,7 @@ export const ThreadRow = memo(function ThreadRow({ thread, now }: { thread: Thre
       onPress={() => navigation.navigate('Chat', { threadId: id })}
       style={styles.row}
     >
-      <PresenceAvatar person={peer} presence={presence} size={48} />
+      <PeerAvatar person={peer} presence={presence} size={48} />
       <Stack grow gap="none">
         <Row justify="space-between">
           <Text bold numberOfLines={1}>

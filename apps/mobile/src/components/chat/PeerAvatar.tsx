@@ -29,7 +29,7 @@ interface Props {
   size: number
 }
 
-export function PresenceAvatar({ person, presence, size }: Props) {
+export function PeerAvatar({ person, presence, size }: Props) {
   const dot = <PresenceDot {...presence} size={size < 48 ? 10 : 14} />
   return <Avatar name={person.displayName} url={person.avatarUrl} size={size} dot={dot} />
 }
