@@ -13,10 +13,8 @@ function watchedTown() {
   const feed = new AreaFeed()
   const frames: string[][] = []
   const map = {
-    write: (frame: string | Buffer) =>
-      void frames.push(
-        (JSON.parse(String(frame)) as Heat[]).map((h) => `${h.placeId}${h.version}`),
-      ),
+    write: (frame: string) =>
+      void frames.push((JSON.parse(frame) as Heat[]).map((h) => `${h.placeId}${h.version}`)),
   }
   feed.watch(map, TOWN)
   const push = (placeId: string, version: number) =>
@@ -37,6 +35,33 @@ it("sends the first change at once, then one frame of each park's latest", () =>
   vi.advanceTimersByTime(FRAME_GAP_MS)
   push('b', 2)
   expect(frames.at(-1)).toEqual(['b2'])
+})
+
+it('holds no count longer than the gap, and never sends two frames within it', () => {
+  const pauses = fc.array(fc.integer({ min: 0, max: 2 * FRAME_GAP_MS }), { minLength: 1 })
+  fc.assert(
+    fc.property(pauses, (pauses) => {
+      const feed = new AreaFeed()
+      const madeAt: number[] = []
+      let [heard, lastFrameAt] = [0, -Infinity]
+      const write = (frame: string) => {
+        const now = performance.now()
+        expect(now - lastFrameAt).toBeGreaterThanOrEqual(FRAME_GAP_MS)
+        expect(now - madeAt[heard]!).toBeLessThanOrEqual(FRAME_GAP_MS)
+        lastFrameAt = now
+        heard = (JSON.parse(frame) as Heat[])[0]!.version
+      }
+      feed.watch({ write }, TOWN)
+      for (const pause of pauses) {
+        const version = madeAt.push(performance.now())
+        feed.push({ placeId: 'a', version, count: 1, lat: 0.5, lng: 0.5 }, new Set())
+        vi.advanceTimersByTime(pause)
+      }
+      vi.runAllTimers()
+      expect(heard).toBe(pauses.length)
+    }),
+    { seed: 850 },
+  )
 })
 
 it('sends nothing of an area that has been replaced', () => {

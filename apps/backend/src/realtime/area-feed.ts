@@ -2,9 +2,8 @@ import type { Area, Heat } from '@romp/shared'
 import { AreaIndex } from './area-index'
 import { encodeEvent, frameOf } from './tell'
 
-/** A map gets at most one frame in this time, which keeps every count under a second old. */
+/** The longest that a count is held, which with the write's own time keeps it under a second old. */
 export const FRAME_GAP_MS = 850
-const TIMER_STEP_MS = 25
 
 interface Receiver {
   write(frame: string): void
@@ -19,23 +18,23 @@ interface Update {
 interface Watch {
   readonly receiver: Receiver
   readonly area: Area
-  /** Null while the next change may go out at once. */
+  sentAt: number
+  /** The changes that wait to share the next frame. */
   held: Update[] | null
 }
 
 /**
- * Sends counts to the maps that show a park. The first change goes out at once. Those close behind
- * it share one frame, with only each park's latest count, since frames are what costs CPU.
+ * Sends counts to the maps that show a park. After a quiet moment a change goes out at once. One
+ * close behind a frame waits as long as a count may, and shares its frame with those that follow,
+ * since frames are what costs CPU. Only each park's latest count is sent.
  */
 export class AreaFeed {
   private readonly watches = new Map<Receiver, Watch>()
   private readonly index = new AreaIndex<Watch>()
-  /** Watches that sent a frame within the same timer step wait out their gap on one timer. */
-  private cohort: { watches: Watch[]; formedAt: number } | undefined
 
   watch(receiver: Receiver, area: Area): void {
     this.unwatch(receiver)
-    const watch = { receiver, area, held: null }
+    const watch = { receiver, area, sentAt: -Infinity, held: null }
     this.watches.set(receiver, watch)
     this.index.add(watch)
   }
@@ -53,41 +52,30 @@ export class AreaFeed {
     const { placeId, version } = heat
     const update = { placeId, version, encoded: encodeEvent({ type: 'heat', ...heat }) }
     const frame = frameOf([update.encoded])
-    const sent: Watch[] = []
+    const now = performance.now()
+    const waiting: Watch[] = []
     this.index.forEachHolding(heat, (watch) => {
       if (except.has(watch.receiver)) return
-      if (watch.held) return void watch.held.push(update)
-      watch.receiver.write(frame)
-      sent.push(watch)
+      if (watch.held) watch.held.push(update)
+      else if (now - watch.sentAt >= FRAME_GAP_MS) send(watch, frame, now)
+      else {
+        watch.held = [update]
+        waiting.push(watch)
+      }
     })
-    this.hold(sent)
+    if (waiting.length > 0) setTimeout(release, FRAME_GAP_MS, waiting).unref()
   }
+}
 
-  private hold(watches: Watch[]): void {
-    if (watches.length === 0) return
-    const now = performance.now()
-    if (!this.cohort || now - this.cohort.formedAt >= TIMER_STEP_MS) {
-      const cohort = { watches: [], formedAt: now }
-      setTimeout(() => this.release(cohort.watches), FRAME_GAP_MS).unref()
-      this.cohort = cohort
-    }
-    for (const watch of watches) {
-      watch.held = []
-      this.cohort.watches.push(watch)
-    }
-  }
+function send(watch: Watch, frame: string, now: number): void {
+  watch.held = null
+  watch.sentAt = now
+  watch.receiver.write(frame)
+}
 
-  private release(watches: Watch[]): void {
-    const sent: Watch[] = []
-    for (const watch of watches) {
-      const { held } = watch
-      watch.held = null
-      if (!held?.length) continue
-      watch.receiver.write(frameOf(latestOf(held)))
-      sent.push(watch)
-    }
-    this.hold(sent)
-  }
+function release(watches: Watch[]): void {
+  const now = performance.now()
+  for (const watch of watches) if (watch.held) send(watch, frameOf(latestOf(watch.held)), now)
 }
 
 function latestOf(updates: Update[]): string[] {

@@ -1,5 +1,7 @@
+import type { Writable } from 'node:stream'
 import { WebSocket } from 'ws'
 import { CLOSE_CODE, SECOND, TICK_AFTER_MS, type ProducedEvent } from '@romp/shared'
+import { onTheWire } from './connection-wire'
 import { encodeEvent, frameOf } from './tell'
 
 const MAX_BUFFERED_BYTES = 2 * 1024 * 1024
@@ -7,7 +9,6 @@ const FRAME_LIMIT = { count: 200, seconds: 10 }
 /** An app in the foreground pings every 60 s, so only an idle socket is ever probed. */
 const PROBE_AFTER_S = 70
 const DROP_AFTER_S = 100
-const AS_TEXT = { binary: false }
 
 /** One signed-in socket. Its timers are counters that the hub advances once a second. */
 export class Connection {
@@ -21,6 +22,7 @@ export class Connection {
 
   constructor(
     private readonly socket: WebSocket,
+    private readonly stream: Writable,
     readonly userId: string,
     readonly sessionId: string,
   ) {}
@@ -34,14 +36,15 @@ export class Connection {
   }
 
   /** A client too slow to read is dropped, and takes snapshots when it returns. */
-  write(frame: string | Buffer): void {
+  write(frame: string): void {
     if (!this.isOpen) return
-    if (this.socket.bufferedAmount > MAX_BUFFERED_BYTES) {
+    if (this.stream.writableLength > MAX_BUFFERED_BYTES) {
       this.wasTooSlow = true
       return this.socket.terminate()
     }
     this.secondsUnspoken = 0
-    this.socket.send(frame, AS_TEXT)
+    // Without compression ws never queues, so its own pings and closes keep their place among these.
+    this.stream.write(onTheWire(frame))
   }
 
   close(code: number, reason: string): void {

@@ -11,23 +11,21 @@ import { encodeEvent, frameOf } from './tell'
 type SightOf = (viewerId: string) => Sight
 
 /** The frame that tells of `change` to someone who has the given sight of each check-in in it. */
-function frameFor({ heat, ended, started }: ParkChange, sight: (part: Guarded) => Sight): Buffer {
+function frameFor({ heat, ended, started }: ParkChange, sight: (part: Guarded) => Sight): string {
   const { placeId, version } = heat
   const came = started.filter((part) => sight(part).inAudience)
   const stays = (checkInId: string) => came.some(({ entry }) => entry.checkInId === checkInId)
   const left = ended.filter((part) => sight(part).inAudience && !stays(part.checkInId))
-  return Buffer.from(
-    frameOf([
-      ...left.map(({ checkInId }) =>
-        encodeEvent({ type: 'checkin.ended', placeId, version, checkInId }),
-      ),
-      ...came.map((part) => {
-        const entry = { ...part.entry, isFriend: sight(part).isFriend }
-        return encodeEvent({ type: 'checkin.started', placeId, version, ...entry })
-      }),
-      encodeEvent({ type: 'heat', ...heat, watched: true }),
-    ]),
-  )
+  return frameOf([
+    ...left.map(({ checkInId }) =>
+      encodeEvent({ type: 'checkin.ended', placeId, version, checkInId }),
+    ),
+    ...came.map((part) => {
+      const entry = { ...part.entry, isFriend: sight(part).isFriend }
+      return encodeEvent({ type: 'checkin.started', placeId, version, ...entry })
+    }),
+    encodeEvent({ type: 'heat', ...heat, watched: true }),
+  ])
 }
 
 /** The sockets on this node that watch a park. They get every version, at once and in order. */
@@ -111,7 +109,7 @@ export class ParkRooms {
     const sights = await this.sightsFor([...change.ended, ...change.started])
     const watchers = this.watchers.get(change.heat.placeId)
     // People who see the same share one encoded frame.
-    const frames = new Map<string, Buffer>()
+    const frames = new Map<string, string>()
     for (const connection of watchers) {
       let view = ''
       for (const sightOf of sights.values()) {

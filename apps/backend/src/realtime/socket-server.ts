@@ -26,6 +26,7 @@ export function acceptSockets(server: Server, hub: Hub, guard: FloodGuard, ctx: 
     noServer: true,
     path: SOCKET_PATH,
     clientTracking: false,
+    perMessageDeflate: false,
     maxPayload: MAX_FRAME_BYTES,
     handleProtocols: (offered) => offered.has(SOCKET_PROTOCOL) && SOCKET_PROTOCOL,
   })
@@ -49,7 +50,7 @@ export function acceptSockets(server: Server, hub: Hub, guard: FloodGuard, ctx: 
       return socket.close(CLOSE_CODE.signedOut, 'Sign in again')
     }
     if (!hub.isAdmitting) return socket.close(CLOSE_CODE.restarting, 'Try again')
-    serve(socket, new Connection(socket, session.user.id, session.id))
+    serve(socket, new Connection(socket, request.socket, session.user.id, session.id))
   }
 
   function serve(socket: WebSocket, connection: Connection) {
