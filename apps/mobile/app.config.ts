@@ -100,6 +100,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: brand.primary }],
+    // The app is in English, and mirroring it would move the map's pins off their places.
+    ['expo-localization', { supportsRTL: false }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'react-native-maps',
