@@ -113,6 +113,8 @@ export default defineConfig(
       ],
     },
   },
+  // A wrong `!` in a test fails that test.
+  { files: TESTS, rules: { '@typescript-eslint/no-non-null-assertion': 'off' } },
   { files: ['packages/shared/src/**/*.ts'], ignores: TESTS, rules: forbidImports(platform) },
   { files: ['apps/backend/src/routes/**/*.ts'], rules: forbidImports(database) },
   {

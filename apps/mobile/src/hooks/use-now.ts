@@ -1,5 +1,6 @@
 import { MINUTE } from '@romp/shared'
 import { useEffect, useState } from 'react'
+import { stopperOf } from '@/lib/listeners'
 import { onClockChange, serverNow } from '@/services/clock'
 import { onForegroundChange } from '@/services/foreground'
 
@@ -9,8 +10,7 @@ export function useNow(beatMs = MINUTE): number {
   useEffect(() => {
     const renew = () => setNow(serverNow())
     const timer = setInterval(renew, beatMs)
-    const stops = [onClockChange(renew), onForegroundChange(renew), () => clearInterval(timer)]
-    return () => stops.forEach((stop) => stop())
+    return stopperOf([onClockChange(renew), onForegroundChange(renew), () => clearInterval(timer)])
   }, [beatMs])
   return now
 }

@@ -44,5 +44,5 @@ export function formatDogAge(birthDate: string, now: number): string {
 export const formatDate = (time: string | number | Date) =>
   new Date(time).toLocaleDateString(undefined, { year: 'numeric', month: 'short', day: 'numeric' })
 
-export const formatTime = (time: string | number | Date) =>
-  new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })
+export const formatTime = (time: string | number | Date, timeZone?: string) =>
+  new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit', timeZone })

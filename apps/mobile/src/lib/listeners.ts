@@ -1,3 +1,6 @@
+/** Joins several ways to stop into one. */
+export const stopperOf = (stops: (() => void)[]) => () => stops.forEach((stop) => stop())
+
 export class Listeners<Args extends unknown[] = []> {
   private readonly all = new Set<(...args: Args) => void>()
 

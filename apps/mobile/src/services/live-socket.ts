@@ -13,7 +13,7 @@ import { backoffDelay } from '../lib/backoff'
 import { Listeners } from '../lib/listeners'
 
 /** The server ticks after 25 s of silence, so this much means that the connection is dead. */
-export const SILENCE_LIMIT_MS = TICK_AFTER_MS + 7 * SECOND
+const SILENCE_LIMIT_MS = TICK_AFTER_MS + 7 * SECOND
 export const HELLO_LIMIT_MS = 8 * SECOND
 export const LONGEST_RECONNECT_MS = 15 * SECOND
 

@@ -18,8 +18,6 @@ let lastHeard = 0
 export const onHeatChange = changeListeners.add
 
 export const useParkHeat = (placeId: string) => useHeatStore((state) => state.parks.get(placeId))
-export const useParkCount = (placeId: string) =>
-  useHeatStore((state) => state.parks.get(placeId)?.count ?? 0)
 
 function announce() {
   const changed = [...unannounced.values()]

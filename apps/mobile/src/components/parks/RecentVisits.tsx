@@ -4,13 +4,13 @@ import { differenceInCalendarDays, format, parseISO } from 'date-fns'
 import { Avatar, Button, Card, ListRow, QueryView, RowGroup, Section, Text } from '@/components/ui'
 import { usePastVisits } from '@/hooks/api/parks'
 import { useNow } from '@/hooks/use-now'
+import { formatTime } from '@/lib/format'
 import { useAppNavigation } from '@/navigation'
 
 function whenWords({ day, arrivedAt, leftAt }: PastVisit, now: number, timeZone: string): string {
   const today = parseISO(format(new TZDate(now, timeZone), 'yyyy-MM-dd'))
   const date = ['Today', 'Yesterday'][differenceInCalendarDays(today, parseISO(day))]
-  const clock = (time: string) =>
-    new Date(time).toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit', timeZone })
+  const clock = (time: string) => formatTime(time, timeZone)
   const times = arrivedAt && leftAt ? `, ${clock(arrivedAt)} – ${clock(leftAt)}` : ''
   return `${date ?? format(parseISO(day), 'EEE, MMM d')}${times}`
 }

@@ -1,6 +1,7 @@
 import { CHAT_UPLOAD_TIMEOUT_MS, SECOND, type Message, type Thread } from '@romp/shared'
 import { z } from 'zod'
 import { lastSeqOf } from '@/lib/chat-sync'
+import { stopperOf } from '@/lib/listeners'
 import { ApiError } from '@/services/api-error'
 import { threadEvents } from '@/services/chat-events'
 import { request } from '@/services/http'
@@ -47,7 +48,7 @@ function sendBySocket(threadId: string, outgoing: Outgoing) {
       }),
     )
     if (!socket.send({ type: 'message', threadId, ...outgoing })) giveUp()
-  }).finally(() => stops.forEach((stop) => stop()))
+  }).finally(stopperOf(stops))
 }
 
 export const unsentMessages = defineWrite({

@@ -1,2 +1,2 @@
-export { invalidate, keyOf, updateAnswers } from './keys'
+export { invalidate, keyOf } from './keys'
 export { usePages, useRoute, useWrite } from './route'
