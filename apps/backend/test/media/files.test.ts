@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process'
 import { readdir, readFile } from 'node:fs/promises'
 import path from 'node:path'
 import {
@@ -15,14 +14,14 @@ import sharp from 'sharp'
 import { afterEach, describe, expect, it } from 'vitest'
 import { MAX_PHOTO_BYTES } from '@romp/shared'
 import { demoClip } from '../../src/demo/clip'
-import { ffmpegCommand } from '../../src/services/media/ffmpeg'
+import { ffmpegCommand, tryFfmpeg } from '../../src/services/media/ffmpeg'
 import { smallPhoto, upload } from '../support/media'
 import { serverForFile } from '../support/use-server'
 
 const server = await serverForFile()
 const ada = await server.signUp('Ada')
 const clip = await demoClip()
-const hasFfmpeg = spawnSync('ffmpeg', ['-version']).status === 0
+const hasFfmpeg = await tryFfmpeg(server.ctx, ['-version'])
 
 const send = (file: Uint8Array) => upload(server, ada, { file })
 const served = async (url: string | null) =>

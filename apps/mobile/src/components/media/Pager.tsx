@@ -2,12 +2,19 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import { useRef, useState, type ReactElement } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
-import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel'
+import {
+  Carousel,
+  type CarouselPanGesture,
+  type CarouselRef,
+} from 'react-native-reanimated-carousel'
 import { IconButton, Text } from '@/components/ui'
 import { radius, space, themedStyles, TOUCH_TARGET } from '@/theme'
 
 /** A drag must be this clearly sideways, so that the page around can still scroll. */
 const SIDEWAYS = 12
+
+// A new function would rebuild the gesture, and drop a drag that is under way.
+const sidewaysOnly = (gesture: CarouselPanGesture) => gesture.activeOffsetX([-SIDEWAYS, SIDEWAYS])
 
 interface Props<Item> {
   items: Item[]
@@ -21,6 +28,8 @@ export function Pager<Item>({ items, startAt = 0, renderItem, style }: Props<Ite
   const styles = useStyles()
   const carousel = useRef<CarouselRef>(null)
   const [shown, setShown] = useState(startAt)
+  // No page is current in mid-turn: a browser ends a drag with a click, which must not press one.
+  const [turning, setTurning] = useState(false)
   const [first] = items
   if (first === undefined) return null
   if (items.length === 1) {
@@ -35,9 +44,15 @@ export function Pager<Item>({ items, startAt = 0, renderItem, style }: Props<Ite
         defaultIndex={startAt}
         renderWindowSize={3}
         style={styles.fill}
-        onSnapToItem={setShown}
-        onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-SIDEWAYS, SIDEWAYS])}
-        renderItem={({ item, index }) => renderItem(item, { index, current: index === shown })}
+        onScrollStart={() => setTurning(true)}
+        onSnapToItem={(index) => {
+          setShown(index)
+          setTurning(false)
+        }}
+        onConfigurePanGesture={sidewaysOnly}
+        renderItem={({ item, index }) =>
+          renderItem(item, { index, current: index === shown && !turning })
+        }
       />
       {shown > 0 && (
         <IconButton
