@@ -89,16 +89,18 @@ describe('reports', () => {
     await resolve(ofAuthor, {})
   })
 
-  it('suspends the author until an admin lifts it, and still shows admins the photo', async () => {
+  it('suspends the author until an admin lifts it, and still shows admins every photo', async () => {
     const author = await server.signUp()
-    const post = await addPost(author, { media: [await uploadPhoto(server, author)] })
+    const media = [await uploadPhoto(server, author), await uploadPhoto(server, author)]
+    const post = await addPost(author, { media })
     await resolve(await report('post', post), { suspend: true })
 
     await expect(author.call('getMe')).rejects.toMatchObject({ status: 401 })
     await expect(signIn(author)).rejects.toMatchObject({ status: 403 })
     await expect(reporter.call('getPost', byId(post))).rejects.toMatchObject(GONE)
     const [shown] = (await admin.call('listReports', { query: { status: 'suspended' } })).items
-    expect(await fileStatus(server, shown?.photoUrl ?? '')).toBe(200)
+    const statuses = shown?.files.map((url) => fileStatus(server, url)) ?? []
+    expect(await Promise.all(statuses)).toEqual([200, 200])
 
     later()
     await admin.call('reinstateAccount', byId(author))

@@ -14,8 +14,8 @@ const queuedReport = reportTarget.extend({
   reason: z.string(),
   /** The content as it stood when it was reported. */
   excerpt: z.string(),
-  /** Signed. */
-  photoUrl: z.string().nullable(),
+  /** Signed URLs: all its photos and videos while it exists, else the one kept with the report. */
+  files: z.array(z.string()),
   state: reportState,
   createdAt: time,
   resolvedAt: time.nullable(),

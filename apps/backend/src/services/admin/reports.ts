@@ -1,10 +1,12 @@
 import { and, count, desc, eq } from 'drizzle-orm'
 import { alias } from 'drizzle-orm/pg-core'
-import type { ReportState, ReportVerdict } from '@romp/shared'
+import type { MediaItem, ReportState, ReportVerdict } from '@romp/shared'
 import { transact, type Context } from '../../context'
 import { olderThan, pageOf, type PageRequest } from '../../db/pages'
 import { users } from '../../db/schema/accounts'
+import { posts, stories } from '../../db/schema/posts'
 import { reports } from '../../db/schema/reports'
+import { lostReports } from '../../db/schema/rescue'
 import { found, Refusal } from '../../errors'
 import { lockAccount } from '../accounts/account'
 import { signedUrl } from '../media/signing'
@@ -13,19 +15,39 @@ import { suspend, withSignedAvatar } from './accounts'
 import { logAdminAction } from './log'
 import { removalOf } from './removals'
 
+interface LiveMedia {
+  post: MediaItem[] | null
+  story: MediaItem | null
+  photos: string[] | null
+}
+
+/** A report keeps one picture, but the fault may be in any of them, or in a video. */
+function filesOf({ post, story, photos }: LiveMedia, kept: string | null): string[] {
+  const media = post ?? (story && [story])
+  return media?.map(({ url }) => url) ?? photos ?? (kept ? [kept] : [])
+}
+
 export async function listReports(ctx: Context, query: PageRequest & { status: ReportState }) {
   const authors = alias(users, 'author')
   const rows = await ctx.db
-    .select({ report: reports, reporter: personColumns, author: authors })
+    .select({
+      report: reports,
+      reporter: personColumns,
+      author: authors,
+      live: { post: posts.media, story: stories.media, photos: lostReports.photos },
+    })
     .from(reports)
     .innerJoin(users, eq(users.id, reports.reporterId))
     .innerJoin(authors, eq(authors.id, reports.authorId))
+    .leftJoin(posts, eq(posts.id, reports.targetId))
+    .leftJoin(stories, eq(stories.id, reports.targetId))
+    .leftJoin(lostReports, eq(lostReports.id, reports.targetId))
     .where(and(eq(reports.state, query.status), olderThan(query, reports.createdAt, reports.id)))
     .orderBy(desc(reports.createdAt), desc(reports.id))
     .limit(query.limit + 1)
-  const items = rows.map(({ report, reporter, author }) => ({
+  const items = rows.map(({ report, reporter, author, live }) => ({
     ...report,
-    photoUrl: report.photoUrl && signedUrl(ctx, report.photoUrl),
+    files: filesOf(live, report.photoUrl).map((url) => signedUrl(ctx, url)),
     reporter: withSignedAvatar(ctx, reporter),
     author: withSignedAvatar(ctx, author),
   }))

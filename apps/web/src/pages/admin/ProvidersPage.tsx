@@ -2,8 +2,8 @@ import { formatCents, rejectionInput, SERVICE_TERMS, type ProviderApplication } 
 import { Page } from '../../components/layout/Page'
 import { ActionDialog, NO_FIELDS } from '../../components/ui/ActionDialog'
 import { Field } from '../../components/ui/Field'
+import { Files } from '../../components/ui/Files'
 import { ItemCard } from '../../components/ui/ItemCard'
-import { Photo } from '../../components/ui/Photo'
 import { Queue } from '../../components/ui/Queue'
 import { formatTime } from '../../lib/format'
 import { request } from '../../services/http'
@@ -49,14 +49,7 @@ function Application({ application }: { application: ProviderApplication }) {
         Specialties: application.specialties.join(', '),
         About: application.about,
         'Turned down': application.rejectionReason,
-        Documents: (
-          <div className="flex flex-wrap gap-2">
-            {documents.map((url, index) => (
-              <Photo key={url} url={url} label={`Document ${index + 1} of ${name}`} />
-            ))}
-            {documents.length === 0 && 'None'}
-          </div>
-        ),
+        Documents: documents.length > 0 ? <Files urls={documents} label="Document" /> : 'None',
       }}
       actions={
         <>

@@ -5,8 +5,8 @@ import { LiftSuspension, SUSPENSION_EFFECT } from '../../components/accounts/Sus
 import { Page } from '../../components/layout/Page'
 import { ActionDialog, NO_FIELDS } from '../../components/ui/ActionDialog'
 import { Field } from '../../components/ui/Field'
+import { Files } from '../../components/ui/Files'
 import { ItemCard } from '../../components/ui/ItemCard'
-import { Photo } from '../../components/ui/Photo'
 import { Queue } from '../../components/ui/Queue'
 import { formatTime } from '../../lib/format'
 import { request } from '../../services/http'
@@ -34,7 +34,7 @@ const suspensionChoice = z.object({ content: z.enum(['remove', 'keep']) })
 
 export function ReportsPage() {
   return (
-    <Page title="Reports" about="Each shows the content as it was when it was reported.">
+    <Page title="Reports" about="Each shows the text as it was when it was reported.">
       <Queue tabs={TABS} load={(query) => request('listReports', { query })}>
         {(report) => <Report report={report} />}
       </Queue>
@@ -43,7 +43,7 @@ export function ReportsPage() {
 }
 
 function Report({ report }: { report: QueuedReport }) {
-  const { author, reporter, state, photoUrl, resolvedAt } = report
+  const { author, reporter, state, files, resolvedAt } = report
   const canLift = author.suspendedAt && !author.closedAt
   return (
     <ItemCard
@@ -54,7 +54,7 @@ function Report({ report }: { report: QueuedReport }) {
       facts={{
         Reason: report.reason,
         Content: report.excerpt,
-        Photo: photoUrl && <Photo url={photoUrl} label="Reported photo" />,
+        Files: files.length > 0 && <Files urls={files} label="Reported file" />,
         Settled: resolvedAt && formatTime(resolvedAt),
       }}
       actions={
