@@ -42,7 +42,11 @@ export class Shapes {
   private write(schema: unknown, io: Direction): string {
     if (!isSchema(schema)) return 'any'
     const options = schema.anyOf ?? schema.oneOf ?? schema.enum?.map((value) => ({ const: value }))
-    if (options) return [...new Set(options.map((option) => this.write(option, io)))].join(' | ')
+    if (options) {
+      const union = [...new Set(options.map((option) => this.write(option, io)))].join(' | ')
+      // In a query, a number or a flag may also arrive as its text.
+      return union.replace(/^(number|boolean) \| string.*/, '$1')
+    }
     if ('const' in schema) return JSON.stringify(schema.const)
     if (schema.type === 'object') return this.object(schema, io)
     if (schema.type === 'array') return this.array(schema, io)
