@@ -12,8 +12,8 @@ export function createPool(config: pg.PoolConfig, log: Pick<Logger, 'warn'>): pg
   pool.on('release', (_error, client) => lent.delete(client))
   pool.on('error', (error) => log.warn({ reason: error.message }, 'Lost a database connection'))
   pool.on('connect', (client) => {
-    // The pool listens only to idle connections, and Drizzle never gives back one whose BEGIN
-    // failed, so a lost one is taken back here. Its holder learns of the loss from their query.
+    // The pool listens only to idle connections, so one that is lost while lent is taken back
+    // here. Its holder learns of the loss from their query.
     client.on('error', (error) => {
       if (!lent.has(client)) return
       client.release(error)

@@ -3,6 +3,7 @@ import type { z } from 'zod'
 import type { accountChange } from '@romp/shared'
 import { transact, type Context } from '../../context'
 import { only } from '../../db/rows'
+import { prepared, type Slot } from '../../db/prepared'
 import { users, type User } from '../../db/schema/accounts'
 import { found } from '../../errors'
 import { topic } from '../../realtime/topic'
@@ -20,12 +21,18 @@ export const accountOf = (ctx: Context, user: User) => ({
   isPremium: isPremium(user, ctx.clock.now()),
 })
 
+// A write that waited for the lock must not go on in an account that closed meanwhile.
+const lockOpenAccount = prepared((db, slot: Slot<{ userId: string }>) =>
+  db
+    .select()
+    .from(users)
+    .where(and(eq(users.id, slot('userId')), isNull(users.closedAt)))
+    .for('no key update'),
+)
+
 /** Makes one person's writes take turns until the transaction ends, and gives their current row. */
 export async function lockAccount(ctx: Context, userId: string): Promise<User> {
-  // A write that waited for the lock must not go on in an account that closed meanwhile.
-  const isOpen = and(eq(users.id, userId), isNull(users.closedAt))
-  const rows = await ctx.db.select().from(users).where(isOpen).for('no key update')
-  return found(rows, 'person')
+  return found(await lockOpenAccount(ctx, { userId }), 'person')
 }
 
 export async function announceProfileChange(ctx: Context, userId: string): Promise<void> {

@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto'
 import { and, eq, isNull, ne } from 'drizzle-orm'
 import type { Context } from '../../context'
+import { prepared, type Slot } from '../../db/prepared'
 import { sessions, users, type User } from '../../db/schema/accounts'
 import { Refusal } from '../../errors'
 import { topic } from '../../realtime/topic'
@@ -22,18 +23,18 @@ export async function startSession(ctx: Context, user: User) {
   return { token, user: accountOf(ctx, user) }
 }
 
-export async function findSession(ctx: Context, token: string) {
-  const [session] = await ctx.db
+const sessionsByHash = prepared((db, slot: Slot<{ hash: string }>) =>
+  db
     .select({ id: sessions.id, user: users })
     .from(sessions)
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(
-      and(
-        eq(sessions.tokenHash, hashToken(token)),
-        isNull(users.closedAt),
-        isNull(users.suspendedAt),
-      ),
-    )
+      and(eq(sessions.tokenHash, slot('hash')), isNull(users.closedAt), isNull(users.suspendedAt)),
+    ),
+)
+
+export async function findSession(ctx: Context, token: string) {
+  const [session] = await sessionsByHash(ctx, { hash: hashToken(token) })
   return session
 }
 

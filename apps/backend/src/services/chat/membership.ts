@@ -5,7 +5,7 @@ import { found } from '../../errors'
 import { canSeePerson } from '../visibility/visibility'
 
 /** The rows of `threadMembers` that this person may use: their own, with someone they can see. */
-export const usableBy = (userId: string) =>
+export const usableBy = (userId: string | SQLWrapper) =>
   sql`${threadMembers.userId} = ${userId} and ${canSeePerson(userId, threadMembers.peerId)}`
 
 export const memberOf = (threadId: string | SQLWrapper, userId: string) =>

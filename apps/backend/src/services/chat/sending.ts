@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, sql, type SQL } from 'drizzle-orm'
 import { hasContactDetails, MESSAGE_LIMIT, type MessageInput } from '@romp/shared'
 import { transact, type Context } from '../../context'
+import { prepared, type Slot } from '../../db/prepared'
 import { messages, threadMembers, threads, type MessageRow } from '../../db/schema/chat'
 import { found } from '../../errors'
 import { encodeEvent, tell } from '../../realtime/tell'
@@ -25,40 +26,47 @@ export const messageSent = topic<{
 
 type Draft = Omit<MessageRow, 'seq' | 'version'>
 
-type Placed = Pick<MessageRow, 'seq' | 'version'> & {
-  peerId: string
-  senderName: string
-  isMuted: boolean
-}
-
 /** One statement checks access, takes the next `seq`, counts it unread and stores the message. */
-async function append(ctx: Context, draft: Draft): Promise<Placed> {
-  const { id, threadId, senderId, clientId, body, photoUrl, flaggedContact, createdAt } = draft
-  const { rows } = await ctx.db.execute<Placed>(sql`
-    with thread as (
+const append = prepared((db, slot: Slot<Draft>) => {
+  const [threadId, senderId, clientId] = [slot('threadId'), slot('senderId'), slot('clientId')]
+  const step = (name: string, statement: SQL) => db.$with(name, {}).as(statement)
+  const thread = step(
+    'thread',
+    sql`
       update ${threads} set last_seq = last_seq + 1, version = version + 1
       from ${threadMembers}
       where ${threads.id} = ${threadId} and ${threadMembers.threadId} = ${threadId}
         and ${usableBy(senderId)}
         and not exists (select from ${messages} where sender_id = ${senderId} and client_id = ${clientId})
-      returning id, last_seq, version, user_id, peer_id
-    ), counted as (
+      returning id, last_seq, version, user_id, peer_id`,
+  )
+  const counted = step(
+    'counted',
+    sql`
       update ${threadMembers} member
-      set listed_at = ${createdAt}, unread_count = unread_count + (member.user_id = thread.peer_id)::int
-      from thread where member.thread_id = thread.id
-    ), stored as (
+      set listed_at = ${slot('createdAt')}, unread_count = unread_count + (member.user_id = thread.peer_id)::int
+      from thread where member.thread_id = thread.id`,
+  )
+  const stored = step(
+    'stored',
+    sql`
       insert into ${messages}
         (id, thread_id, sender_id, client_id, seq, version, body, photo_url, flagged_contact, created_at)
-      select ${id}, id, user_id, ${clientId}, last_seq, version, ${body}, ${photoUrl},
-        ${flaggedContact}, ${createdAt}
-      from thread
-    )
-    select last_seq as seq, version, peer_id as "peerId",
-      (select display_name from users where id = user_id) as "senderName",
-      (select 'message' = any(muted_kinds) from users where id = peer_id) as "isMuted"
-    from thread`)
-  return found(rows, 'chat')
-}
+      select ${slot('id')}, id, user_id, ${clientId}, last_seq, version, ${slot('body')},
+        ${slot('photoUrl')}, ${slot('flaggedContact')}, ${slot('createdAt')}
+      from thread`,
+  )
+  return db
+    .with(thread, counted, stored)
+    .select({
+      seq: sql<number>`last_seq`,
+      version: sql<number>`version`,
+      peerId: sql<string>`peer_id`,
+      senderName: sql<string>`(select display_name from users where id = user_id)`,
+      isMuted: sql<boolean>`(select 'message' = any(muted_kinds) from users where id = peer_id)`,
+    })
+    .from(sql`thread`)
+})
 
 function noticeOf({ id, threadId, body, createdAt }: Draft, title: string): string {
   const text = body ? [...body].slice(0, MAX_NOTICE_LENGTH).join('') : 'Sent a photo'
@@ -70,7 +78,7 @@ function noticeOf({ id, threadId, body, createdAt }: Draft, title: string): stri
 
 async function deliver(ctx: Context, draft: Draft) {
   const { threadId, senderId } = draft
-  const { seq, version, peerId, senderName, isMuted } = await append(ctx, draft)
+  const { seq, version, peerId, senderName, isMuted } = found(await append(ctx, draft), 'chat')
   const message = shownMessage(ctx, { ...draft, seq, version })
   const event = encodeEvent({ type: 'message', message })
   const notice = isMuted ? null : noticeOf(draft, senderName)

@@ -3,6 +3,7 @@ import { format } from 'date-fns'
 import { and, eq, gt, gte, notExists, or } from 'drizzle-orm'
 import { MINUTE, MODERATE_FROM } from '@romp/shared'
 import { transact, type Context } from '../../context'
+import { prepared, type Slot } from '../../db/prepared'
 import type { DogRow } from '../../db/schema/dogs'
 import { parkStates, savedParks, type CheckInRow } from '../../db/schema/parks'
 import { notify, withdraw } from '../notifications/notifications'
@@ -18,25 +19,30 @@ const names = new Intl.ListFormat('en')
 const arrivalKey = (park: Park, { userId, arrivedAt }: CheckInRow) =>
   `arrival:${userId}:${park.id}:${format(new TZDate(arrivedAt, park.timeZone), 'yyyy-MM-dd')}`
 
-export async function alertFriendsOfArrival(
-  ctx: Context,
-  park: Park,
-  dogs: DogRow[],
-  started: CheckInRow[],
-): Promise<void> {
-  const arrival = started.find(({ id, visitId }) => id === visitId)
-  if (!arrival) return
-  const waiting = await ctx.db
+const friendsWaitingFor = prepared((db, slot: Slot<CheckInRow>) =>
+  db
     .select({ userId: savedParks.userId })
     .from(savedParks)
     .where(
       and(
-        eq(savedParks.placeId, park.id),
+        eq(savedParks.placeId, slot('placeId')),
         eq(savedParks.alertOnFriend, true),
-        areFriends(savedParks.userId, arrival.userId),
-        inAudience(savedParks.userId, arrival.userId, arrival.audience),
+        areFriends(savedParks.userId, slot('userId')),
+        inAudience(savedParks.userId, slot('userId'), slot('audience')),
       ),
-    )
+    ),
+)
+
+export async function alertFriendsOfArrival(
+  ctx: Context,
+  park: Park,
+  dogs: Pick<DogRow, 'name'>[],
+  started: CheckInRow[],
+): Promise<void> {
+  const arrival = started.find(({ id, visitId }) => id === visitId)
+  if (!arrival) return
+  const waiting = await friendsWaitingFor(ctx, arrival)
+  if (waiting.length === 0) return
   await notify(
     ctx,
     waiting.map(({ userId }) => userId),

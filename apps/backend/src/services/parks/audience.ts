@@ -1,7 +1,7 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm'
 import type { Audience } from '@romp/shared'
 import { transact, type Context } from '../../context'
-import { users } from '../../db/schema/accounts'
+import { users, type User } from '../../db/schema/accounts'
 import { checkIns } from '../../db/schema/parks'
 import { found, invalid } from '../../errors'
 import { lockAccount } from '../accounts/account'
@@ -10,19 +10,19 @@ import { recordChange } from './changes'
 import { lockOpen } from './ending'
 import { requirePark } from './park'
 
-/**
- * The audience that was asked for, which is then remembered, or else the remembered one. It locks
- * the account, so in a transaction the person's other writes wait.
- */
-export async function settleAudience(ctx: Context, userId: string, asked?: Audience) {
-  const remembered = (await lockAccount(ctx, userId)).audience
-  const audience = asked ?? remembered
+/** The audience that was asked for, which is then remembered, or else the remembered one. */
+export async function audienceOf(ctx: Context, locked: User, asked?: Audience) {
+  const audience = asked ?? locked.audience
   if (!audience) throw invalid('audience', 'Choose who may see that you are at this park')
-  if (audience !== remembered) {
-    await ctx.db.update(users).set({ audience }).where(eq(users.id, userId))
+  if (audience !== locked.audience) {
+    await ctx.db.update(users).set({ audience }).where(eq(users.id, locked.id))
   }
   return audience
 }
+
+/** The same, locking the account first, so that in a transaction the person's other writes wait. */
+export const settleAudience = async (ctx: Context, userId: string, asked?: Audience) =>
+  audienceOf(ctx, await lockAccount(ctx, userId), asked)
 
 /** A visit has one audience, for its history as much as for now. */
 export async function setVisitAudience(ctx: Context, visitIds: string[], audience: Audience) {
@@ -39,7 +39,7 @@ const openRows = (ctx: Context, which: SQL) =>
   ctx.db
     .select()
     .from(checkIns)
-    .where(inArray(checkIns.id, lockOpen(ctx, which)))
+    .where(inArray(checkIns.id, lockOpen(ctx.db, which)))
 
 export function changeAudience(ctx: Context, userId: string, id: string, audience: Audience) {
   return transact(ctx, async (ctx) => {

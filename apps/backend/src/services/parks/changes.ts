@@ -1,6 +1,7 @@
-import { eq, inArray, sql } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 import { rosterEntry, type Audience, type Heat, type RosterEntry } from '@romp/shared'
 import type { Context } from '../../context'
+import { prepared, type Slot } from '../../db/prepared'
 import { only } from '../../db/rows'
 import { users } from '../../db/schema/accounts'
 import { dogs } from '../../db/schema/dogs'
@@ -27,14 +28,17 @@ export interface ParkChange {
 
 export const parkChanged = topic<ParkChange>('park')
 
-async function entriesOf(ctx: Context, started: CheckInRow[]) {
-  if (started.length === 0) return []
-  const dogIds = started.map(({ dogId }) => dogId)
-  const shown = await ctx.db
+const dogsWithOwners = prepared((db, slot: Slot<{ dogIds: string[] }>) =>
+  db
     .select({ dog: dogs, owner: personColumns })
     .from(dogs)
     .innerJoin(users, eq(users.id, dogs.ownerId))
-    .where(inArray(dogs.id, dogIds))
+    .where(sql`${dogs.id} = any(${slot('dogIds')})`),
+)
+
+async function entriesOf(ctx: Context, started: CheckInRow[]) {
+  if (started.length === 0) return []
+  const shown = await dogsWithOwners(ctx, { dogIds: started.map(({ dogId }) => dogId) })
   return started.map((row) => {
     const who = shown.find(({ dog }) => dog.id === row.dogId)
     const entry = rosterEntry.parse({ ...row, ...who, checkInId: row.id, isFriend: false })
@@ -42,27 +46,21 @@ async function entriesOf(ctx: Context, started: CheckInRow[]) {
   })
 }
 
-async function raiseVersion(ctx: Context, placeId: string, gained: number): Promise<Heat> {
-  const changedAt = ctx.clock.now()
+const raiseVersion = prepared((db, slot: Slot<{ placeId: string; gained: number; now: Date }>) => {
+  const [placeId, gained, changedAt] = [slot('placeId'), slot('gained'), slot('now')]
   const ofPlace = (column: typeof places.lat | typeof places.lng) =>
     sql`(select ${column} from ${places} where ${places.id} = ${placeId})`
   const position = { lat: ofPlace(places.lat), lng: ofPlace(places.lng) }
-  const { count, version, lat, lng } = only(
-    await ctx.db
-      .insert(parkStates)
-      .values({ placeId, ...position, count: gained, version: 1, changedAt })
-      .onConflictDoUpdate({
-        target: parkStates.placeId,
-        set: {
-          count: sql`${parkStates.count} + ${gained}`,
-          version: sql`${parkStates.version} + 1`,
-          changedAt,
-        },
-      })
-      .returning(),
-  )
-  return { placeId, count, version, lat, lng }
-}
+  const { count, version, lat, lng } = parkStates
+  return db
+    .insert(parkStates)
+    .values({ placeId, ...position, count: gained, version: 1, changedAt })
+    .onConflictDoUpdate({
+      target: parkStates.placeId,
+      set: { count: sql`${count} + ${gained}`, version: sql`${version} + 1`, changedAt },
+    })
+    .returning({ placeId: parkStates.placeId, count, version, lat, lng })
+})
 
 /** Call in the transaction that changed the check-ins. Each park concerned gains one version. */
 export async function recordChange(
@@ -76,8 +74,9 @@ export async function recordChange(
     const isHere = (row: CheckInRow) => row.placeId === placeId
     const left = ended.filter(isHere)
     const came = await entriesOf(ctx, started.filter(isHere))
+    const gained = came.length - left.length
     parkChanged.publish(ctx, {
-      heat: await raiseVersion(ctx, placeId, came.length - left.length),
+      heat: only(await raiseVersion(ctx, { placeId, gained, now: ctx.clock.now() })),
       ended: left.map(({ id, userId, audience }) => ({ checkInId: id, ownerId: userId, audience })),
       started: came,
       reread,

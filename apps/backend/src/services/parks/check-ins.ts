@@ -1,25 +1,27 @@
 import { randomUUID } from 'node:crypto'
-import { and, eq, getTableColumns, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm'
+import { and, eq, getTableColumns, gt, isNull, sql, type SQL } from 'drizzle-orm'
 import type { z } from 'zod'
 import { CHECK_IN_LIMIT, CHECK_IN_MS, LATE_CHECK_IN_MS, type checkInInput } from '@romp/shared'
 import { transact, type Context } from '../../context'
+import type { Db } from '../../db/open'
+import { prepared, type Slot } from '../../db/prepared'
+import { dogs } from '../../db/schema/dogs'
 import { checkIns, type CheckInRow } from '../../db/schema/parks'
 import { places } from '../../db/schema/places'
 import { notFound, Refusal } from '../../errors'
 import { lockAccount } from '../accounts/account'
-import { dogsOf } from '../dogs/dogs'
 import { spend } from '../limits/limits'
 import { alertFriendsOfArrival } from './alerts'
-import { settleAudience, setVisitAudience } from './audience'
+import { audienceOf, setVisitAudience } from './audience'
 import { recordChange } from './changes'
-import { endOpen } from './ending'
+import { endBeforeArrival } from './ending'
 import { parkColumns, requirePark } from './park'
 
 type CheckInInput = z.output<typeof checkInInput>
 type Arrival = Pick<CheckInRow, 'userId' | 'placeId' | 'clientId' | 'audience'>
 
-const ownCheckIns = (ctx: Context, userId: string, which: SQL | undefined) =>
-  ctx.db
+const ownCheckIns = (db: Db, userId: string | SQL, which: SQL | undefined) =>
+  db
     .select({ ...getTableColumns(checkIns), place: parkColumns })
     .from(checkIns)
     .innerJoin(places, eq(places.id, checkIns.placeId))
@@ -27,11 +29,40 @@ const ownCheckIns = (ctx: Context, userId: string, which: SQL | undefined) =>
     .orderBy(checkIns.dogId)
 
 export const activeCheckInsOf = (ctx: Context, userId: string) =>
-  ownCheckIns(ctx, userId, and(isNull(checkIns.endedAt), gt(checkIns.endsAt, ctx.clock.now())))
+  ownCheckIns(ctx.db, userId, and(isNull(checkIns.endedAt), gt(checkIns.endsAt, ctx.clock.now())))
+
+const checkInsMadeBy = prepared((db, slot: Slot<{ userId: string; clientId: string }>) =>
+  ownCheckIns(db, slot('userId'), eq(checkIns.clientId, slot('clientId'))),
+)
+
+const ownDogsAmong = prepared((db, slot: Slot<{ userId: string; dogIds: string[] }>) =>
+  db
+    .select({ id: dogs.id, name: dogs.name })
+    .from(dogs)
+    .where(and(eq(dogs.ownerId, slot('userId')), sql`${dogs.id} = any(${slot('dogIds')})`))
+    .orderBy(dogs.createdAt, dogs.name),
+)
+
+const insertCheckIn = prepared((db, slot: Slot<Omit<CheckInRow, 'endedAt' | 'renewed'>>) =>
+  db
+    .insert(checkIns)
+    .values({
+      id: slot('id'),
+      userId: slot('userId'),
+      dogId: slot('dogId'),
+      placeId: slot('placeId'),
+      clientId: slot('clientId'),
+      audience: slot('audience'),
+      visitId: slot('visitId'),
+      arrivedAt: slot('arrivedAt'),
+      startedAt: slot('startedAt'),
+      endsAt: slot('endsAt'),
+    })
+    .returning(),
+)
 
 async function requireOwnDogs(ctx: Context, userId: string, dogIds: string[]) {
-  const owned = await dogsOf(ctx, userId)
-  const chosen = owned.filter(({ id }) => dogIds.includes(id))
+  const chosen = await ownDogsAmong(ctx, { userId, dogIds })
   if (chosen.length < new Set(dogIds).size) throw notFound('dog')
   return chosen
 }
@@ -47,15 +78,15 @@ function refuseIfLate(ctx: Context, madeAt: Date | undefined): void {
 async function moveDogs(ctx: Context, dogIds: string[], arrival: Arrival) {
   const startedAt = ctx.clock.now()
   const endsAt = new Date(startedAt.getTime() + CHECK_IN_MS)
-  const isRenewal = sql`${eq(checkIns.placeId, arrival.placeId)} and ${gt(checkIns.endsAt, startedAt)}`
-  const ended = await endOpen(ctx, inArray(checkIns.dogId, dogIds), isRenewal)
+  const ended = await endBeforeArrival(ctx, { dogIds, placeId: arrival.placeId, now: startedAt })
   const renewed = ended.filter((row) => row.renewed)
-  const rows = dogIds.toSorted().map((dogId) => {
+  const started: CheckInRow[] = []
+  for (const dogId of dogIds.toSorted()) {
     const id = randomUUID()
     const { visitId = id, arrivedAt = startedAt } = renewed.find((row) => row.dogId === dogId) ?? {}
-    return { ...arrival, id, dogId, visitId, arrivedAt, startedAt, endsAt }
-  })
-  const started = await ctx.db.insert(checkIns).values(rows).returning()
+    const row = { ...arrival, id, dogId, visitId, arrivedAt, startedAt, endsAt }
+    started.push(...(await insertCheckIn(ctx, row)))
+  }
   const reshared = renewed.filter(({ audience }) => audience !== arrival.audience)
   await setVisitAudience(
     ctx,
@@ -69,17 +100,17 @@ async function moveDogs(ctx: Context, dogIds: string[], arrival: Arrival) {
 export function checkIn(ctx: Context, userId: string, input: CheckInInput) {
   const { clientId, placeId } = input
   return transact(ctx, async (ctx) => {
-    await lockAccount(ctx, userId)
-    const repeated = await ownCheckIns(ctx, userId, eq(checkIns.clientId, clientId))
+    const account = await lockAccount(ctx, userId)
+    const repeated = await checkInsMadeBy(ctx, { userId, clientId })
     if (repeated.length > 0) return repeated
     refuseIfLate(ctx, input.madeAt)
     await spend(ctx, `check-in:${userId}`, CHECK_IN_LIMIT)
     const park = await requirePark(ctx, placeId)
-    const dogs = await requireOwnDogs(ctx, userId, input.dogIds)
-    const audience = await settleAudience(ctx, userId, input.audience)
-    const dogIds = dogs.map(({ id }) => id)
+    const chosen = await requireOwnDogs(ctx, userId, input.dogIds)
+    const audience = await audienceOf(ctx, account, input.audience)
+    const dogIds = chosen.map(({ id }) => id)
     const started = await moveDogs(ctx, dogIds, { userId, placeId, clientId, audience })
-    await alertFriendsOfArrival(ctx, park, dogs, started)
+    await alertFriendsOfArrival(ctx, park, chosen, started)
     return started.map((row) => ({ ...row, place: park }))
   })
 }

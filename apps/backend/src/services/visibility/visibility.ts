@@ -5,6 +5,7 @@
 import { sql, type SQL, type SQLWrapper } from 'drizzle-orm'
 import type { Audience } from '@romp/shared'
 import type { Context } from '../../context'
+import { prepared, type Slot } from '../../db/prepared'
 import { notFound } from '../../errors'
 import { topic } from '../../realtime/topic'
 
@@ -54,21 +55,29 @@ export const UNSEEN: Sight = { inAudience: false, isFriend: false }
 
 const STRANGER = '00000000-0000-0000-0000-000000000000'
 
+const sightsOfTied = prepared((db, slot: Slot<{ ownerId: string; audience: Audience }>) => {
+  const viewer = sql<string>`tied.id`
+  const owner = sql`${slot('ownerId')}::uuid`
+  const tied = sql`(
+    select ${ref(STRANGER)} as id union select ${owner}
+    union select owner_id from follows where follower_id = ${owner}
+    union select blocked_id from blocks where blocker_id = ${owner}
+    union select blocker_id from blocks where blocked_id = ${owner}) tied`
+  return db
+    .select({
+      id: viewer,
+      inAudience: inAudience(viewer, owner, slot('audience')),
+      isFriend: areFriends(viewer, owner),
+    })
+    .from(tied)
+})
+
 /**
  * What anyone at all sees of one check-in, in one query however many are watching: the rule is run
  * for each person tied to the owner by a follow or a block, and once for a stranger.
  */
 export async function sightsOf(ctx: Context, ownerId: string, audience: Audience) {
-  const viewer = sql`tied.id`
-  const { rows } = await ctx.db.execute<{ id: string } & Record<keyof Sight, boolean>>(sql`
-    select tied.id, ${inAudience(viewer, ownerId, audience)} as "inAudience",
-      ${areFriends(viewer, ownerId)} as "isFriend"
-    from (
-      select ${ref(STRANGER)} as id union select ${ref(ownerId)}
-      union select owner_id from follows where follower_id = ${ownerId}
-      union select blocked_id from blocks where blocker_id = ${ownerId}
-      union select blocker_id from blocks where blocked_id = ${ownerId}
-    ) tied`)
+  const rows = await sightsOfTied(ctx, { ownerId, audience })
   const sights = new Map<string, Sight>(rows.map((row) => [row.id, row]))
   const stranger = sights.get(STRANGER) ?? UNSEEN
   return (viewerId: string): Sight => sights.get(viewerId) ?? stranger
