@@ -2,5 +2,7 @@ import { QueryClient } from '@tanstack/react-query'
 import { MINUTE } from '@romp/shared'
 
 export const queryClient = new QueryClient({
-  defaultOptions: { queries: { retry: false, refetchInterval: MINUTE } },
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'offlineFirst', refetchInterval: MINUTE },
+  },
 })

@@ -18,16 +18,22 @@ export function AdminLayout({ admin }: { admin: Person }) {
     <div className="md:flex">
       <aside className="flex shrink-0 flex-col gap-4 border-b bg-card p-4 md:sticky md:top-0 md:h-dvh md:w-70 md:overflow-y-auto md:border-r md:border-b-0">
         <Brand suffix="console" />
-        <nav aria-label="Console" className="flex gap-1 max-md:overflow-x-auto md:grow md:flex-col">
+        <nav
+          aria-label="Console"
+          className="flex gap-1 max-md:flex-wrap max-md:text-sm md:grow md:flex-col"
+        >
           {SECTIONS.map(({ path, label, icon: Icon, queue }) => {
             const count = queue && waiting?.[queue]
             return (
               <NavLink
                 key={path}
                 to={path}
-                className="relative flex min-h-11 shrink-0 items-center gap-3 rounded-xl px-3 -outline-offset-2! hover:bg-tint aria-[current=page]:bg-tint aria-[current=page]:font-semibold"
+                className="relative flex min-h-11 shrink-0 items-center gap-3 rounded-xl px-3 hover:bg-tint aria-[current=page]:bg-tint aria-[current=page]:font-semibold"
               >
-                <Icon size={20} className="text-muted in-aria-[current=page]:text-link" />
+                <Icon
+                  size={20}
+                  className="text-muted max-md:hidden in-aria-[current=page]:text-link"
+                />
                 <span className="grow">{label}</span>
                 {count ? (
                   <span className="min-w-6 rounded-full bg-primary px-1.5 text-center text-xs/6 font-semibold text-on-primary">

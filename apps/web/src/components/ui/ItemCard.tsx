@@ -13,7 +13,7 @@ interface Props {
 }
 
 export function ItemCard({ title, subtitle, person, badges, facts = {}, actions }: Props) {
-  const shown = Object.entries(facts).filter(([, value]) => value)
+  const shown = Object.entries(facts).filter(([, value]) => Boolean(value))
   return (
     <article aria-label={title} className="card flex flex-wrap items-center gap-4">
       <header className="flex grow basis-56 items-center gap-3">
