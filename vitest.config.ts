@@ -8,6 +8,8 @@ export default defineConfig({
     // Only a hang should reach these: no test depends on the machine's speed.
     testTimeout: 120_000,
     hookTimeout: 180_000,
+    // Each file has its own server and database. Loading the modules anew for each costs as much as the tests.
+    isolate: false,
     expect: { poll: { timeout: 30_000 } },
     projects: [
       { extends: true, test: { name: 'shared', include: ['packages/shared/**/*.test.ts'] } },
