@@ -32,7 +32,7 @@ describe('a client that stops reading', () => {
     onTestFinished(() => stalled.ws.terminate())
     stalled.ws.pause()
     const [connection] = server.hub.socketsOf(slow.id)
-    const megabyte = Buffer.alloc(1024 * 1024, ' ')
+    const megabyte = ' '.repeat(1024 * 1024)
     // The kernel's own buffers take the first few.
     for (let sent = 0; sent < 64; sent++) connection?.write(megabyte)
 
