@@ -34,6 +34,7 @@ export const users = pgTable(
   },
   (table) => [
     index('users_home_index').on(table.homeLat, table.homeLng, table.id),
+    index('users_created_index').on(table.createdAt, table.id),
     index('users_name_index').using('gin', table.displayName.op('gin_trgm_ops')),
     index('users_closed_index')
       .on(table.closedAt)
