@@ -533,6 +533,7 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_author_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "lost_reports" ADD CONSTRAINT "lost_reports_poster_id_users_id_fk" FOREIGN KEY ("poster_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "users_home_index" ON "users" USING btree ("home_lat","home_lng","id");--> statement-breakpoint
+CREATE INDEX "users_created_index" ON "users" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "users_name_index" ON "users" USING gin ("display_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_closed_index" ON "users" USING btree ("closed_at") WHERE closed_at is not null;--> statement-breakpoint
 CREATE INDEX "admin_actions_time_index" ON "admin_actions" USING btree ("created_at","id");--> statement-breakpoint
