@@ -101,9 +101,10 @@ test('a post with a video waits through a restart, and plays with the frame that
     .poll(() => page.locator('video').evaluate((video: HTMLVideoElement) => video.currentTime))
     .toBeGreaterThan(0)
   await button(page, 'Next').click()
-  await button(page, 'Open photo').hover()
+  // Most of the width, so that the page turns however slow the drag is.
+  await button(page, 'Open photo').hover({ position: { x: 10, y: 70 } })
   await page.mouse.down()
-  await page.mouse.move(380, 250, { steps: 12 })
+  await page.mouse.move(380, 200, { steps: 20 })
   await page.mouse.up()
   await button(page, 'Next').click()
   await button(page, 'Open photo').click()

@@ -166,10 +166,10 @@ describe('Post detail', () => {
   test('likes made offline show at once, and only the last is sent', async () => {
     const { server } = await open()
     const like = await screen.findByRole('checkbox')
-    await setOnline(false)
+    setOnline(false)
     for (let presses = 0; presses < 3; presses++) await userEvent.press(like)
     expect(screen.getByRole('checkbox', { name: 'Like, 1 like' })).toBeChecked()
-    await setOnline(true)
+    setOnline(true)
     await waitFor(() => expect(server.callsTo('likePost')).toHaveLength(1))
     expect(server.callsTo('unlikePost')).toEqual([])
     expect(await screen.findByRole('checkbox', { name: 'Like, 1 like' })).toBeChecked()

@@ -19,6 +19,7 @@ export function MediaCarousel({ items }: { items: MediaItem[] }) {
 
   function pageOf(item: MediaItem, { current }: { current: boolean }) {
     const isVideo = item.type === 'video'
+    const open = () => (isVideo ? setPlaying(item.url) : setOpened(photos.indexOf(item.url)))
     if (item.url === playing && current) {
       return (
         <View style={styles.page}>
@@ -31,9 +32,10 @@ export function MediaCarousel({ items }: { items: MediaItem[] }) {
         role="button"
         aria-label={isVideo ? `Play video, ${plural(item.durationS ?? 0, 'second')}` : 'Open photo'}
         aria-hidden={!current}
-        disabled={!current}
+        tabIndex={current ? 0 : -1}
         style={styles.page}
-        onPress={() => (isVideo ? setPlaying(item.url) : setOpened(photos.indexOf(item.url)))}
+        // Not `disabled`: a disabled button would swallow the rest of a drag that began on it.
+        onPress={current ? open : undefined}
       >
         <MediaStill item={item} contentFit={isVideo ? 'contain' : 'cover'} />
       </Pressable>
