@@ -110,6 +110,11 @@ export function HomePicker({ onPick }: { onPick: (home: Home) => void }) {
           )}
         </QueryView>
       )}
+      {q !== '' && (
+        <Text variant="caption" color="textSecondary">
+          City list adapted from GeoNames (geonames.org), CC BY 4.0
+        </Text>
+      )}
     </Stack>
   )
 }
