@@ -96,7 +96,9 @@ it('finds exactly the areas that hold a point, at any size and across 180°', ()
       (areas, lat, lng) => {
         const items = areas.map((area) => ({ area }))
         const index = new AreaIndex<(typeof items)[number]>()
-        for (const item of items) index.add(item)
+        const gone = areas.map((area) => ({ area }))
+        for (const item of [...gone, ...items]) index.add(item)
+        for (const item of gone) index.delete(item)
         const corners = areas.flatMap(({ west, east, south, north }) => [
           { lat: south, lng: west },
           { lat: north, lng: east },
