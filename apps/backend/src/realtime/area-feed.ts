@@ -10,9 +10,10 @@ interface Receiver {
 }
 
 interface Update {
-  placeId: string
-  version: number
-  encoded: string
+  readonly version: number
+  readonly encoded: string
+  /** A later version of its park came while it waited. */
+  isReplaced: boolean
 }
 
 interface Watch {
@@ -31,10 +32,12 @@ interface Watch {
 export class AreaFeed {
   private readonly watches = new Map<Receiver, Watch>()
   private readonly index = new AreaIndex<Watch>()
+  /** The latest update of each park that has one waiting. */
+  private readonly latest = new Map<string, Update>()
 
   watch(receiver: Receiver, area: Area): void {
     this.unwatch(receiver)
-    const watch = { receiver, area, sentAt: -Infinity, held: null }
+    const watch = { receiver, area, sentAt: -FRAME_GAP_MS, held: null }
     this.watches.set(receiver, watch)
     this.index.add(watch)
   }
@@ -50,9 +53,14 @@ export class AreaFeed {
   /** `except` are those who hear of this park some other way. */
   push(heat: Heat, except: ReadonlySet<Receiver>): void {
     const { placeId, version } = heat
-    const update = { placeId, version, encoded: encodeEvent({ type: 'heat', ...heat }) }
+    const earlier = this.latest.get(placeId)
+    if (earlier && earlier.version >= version) return
+    if (earlier) earlier.isReplaced = true
+    const update = { version, encoded: encodeEvent({ type: 'heat', ...heat }), isReplaced: false }
+    this.latest.set(placeId, update)
+
     const frame = frameOf([update.encoded])
-    const now = performance.now()
+    const now = wholeMs()
     const waiting: Watch[] = []
     this.index.forEachHolding(heat, (watch) => {
       if (except.has(watch.receiver)) return
@@ -63,26 +71,26 @@ export class AreaFeed {
         waiting.push(watch)
       }
     })
-    if (waiting.length > 0) setTimeout(release, FRAME_GAP_MS, waiting).unref()
+    setTimeout(() => {
+      release(waiting)
+      if (!update.isReplaced) this.latest.delete(placeId)
+    }, FRAME_GAP_MS).unref()
   }
 }
 
+/** A whole number is stored in the watch itself, and a fraction apart from it. */
+const wholeMs = () => Math.floor(performance.now())
+
 function send(watch: Watch, frame: string, now: number): void {
-  watch.held = null
   watch.sentAt = now
   watch.receiver.write(frame)
 }
 
 function release(watches: Watch[]): void {
-  const now = performance.now()
-  for (const watch of watches) if (watch.held) send(watch, frameOf(latestOf(watch.held)), now)
-}
-
-function latestOf(updates: Update[]): string[] {
-  const latest = new Map<string, Update>()
-  for (const update of updates) {
-    const known = latest.get(update.placeId)
-    if (!known || known.version < update.version) latest.set(update.placeId, update)
+  const now = wholeMs()
+  for (const watch of watches) {
+    const current = watch.held?.filter(({ isReplaced }) => !isReplaced) ?? []
+    watch.held = null
+    if (current.length > 0) send(watch, frameOf(current.map(({ encoded }) => encoded)), now)
   }
-  return Array.from(latest.values(), ({ encoded }) => encoded)
 }
