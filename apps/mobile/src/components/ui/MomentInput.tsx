@@ -1,7 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker'
 import { format, parse } from 'date-fns'
 import X from 'lucide-react-native/icons/x'
-import { useState } from 'react'
+import { memo, useState } from 'react'
 import { Keyboard, Platform } from 'react-native'
 import { formatDate, formatTime } from '@/lib/format'
 import { serverNow } from '@/services/clock'
@@ -18,6 +18,9 @@ const MODES = {
   date: { pattern: 'yyyy-MM-dd', show: formatDate, prompt: 'Choose a date' },
   time: { pattern: 'HH:mm', show: formatTime, prompt: 'Choose a time' },
 }
+
+/** The library reopens its dialog at the first date whenever a callback changes. */
+const AndroidDialog = memo(DateTimePicker, () => true)
 
 export function MomentInput({
   mode,
@@ -62,7 +65,7 @@ export function MomentInput({
       )}
       {/* Android's picker is a dialog of its own, while iOS's is a view that needs a sheet. */}
       {draft && Platform.OS === 'android' && (
-        <DateTimePicker
+        <AndroidDialog
           {...limits}
           value={draft}
           onValueChange={(_, date) => keep(date)}

@@ -1,4 +1,5 @@
 import { useEffect, useId } from 'react'
+import { afterModalLeaves } from '@/services/modal-turn'
 import { Button } from './Button'
 import { ListRow } from './ListRow'
 import { toastError, useOverlays, type MenuAction } from './overlays'
@@ -10,7 +11,7 @@ const closeMenu = () => useOverlays.setState({ menu: undefined })
 
 function choose({ onPress }: MenuAction) {
   closeMenu()
-  Promise.resolve(onPress()).catch(toastError)
+  afterModalLeaves(() => void Promise.resolve(onPress()).catch(toastError))
 }
 
 /**
@@ -26,7 +27,6 @@ export function OverlayHost() {
   }, [id])
   if (hosts.at(-1) !== id) return null
 
-  // One frame serves both, so that a menu can lead to a question without presenting a second modal.
   const sheet = question ? (
     <SheetFrame
       title={question.title}

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import { create } from 'zustand'
 import { messageOf } from '@/services/api-error'
+import { afterModalLeaves } from '@/services/modal-turn'
 
 interface Question {
   title: string
@@ -40,7 +41,7 @@ export function confirm(question: Question): Promise<boolean> {
   return new Promise((resolve) => {
     const answer = (confirmed: boolean) => {
       useOverlays.setState({ question: undefined })
-      resolve(confirmed)
+      afterModalLeaves(() => resolve(confirmed))
     }
     useOverlays.setState({ question: { ...question, answer } })
   })

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react'
-import { FlatList, View } from 'react-native'
+import { FlatList, Keyboard, View } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import Animated from 'react-native-reanimated'
 import { optionsOf, Segmented } from '@/components/ui'
@@ -75,6 +75,8 @@ export function PlaceSheet({ map, low, high }: { map: MapModel; low: number; hig
             scrollEventThrottle={50}
             keyboardShouldPersistTaps="handled"
             automaticallyAdjustKeyboardInsets
+            // Android has no such insets, and its keyboard would cover the last rows.
+            onScrollBeginDrag={Keyboard.dismiss}
             // Reaching for more rows is a wish to see them.
             onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > space.lg && onChange(true)}
           />
