@@ -5,8 +5,9 @@ import {
   ilike,
   isNotNull,
   ne,
-  or,
   sql,
+  type Column,
+  type SQL,
   type SQLWrapper,
 } from 'drizzle-orm'
 import type { Context } from '../../context'
@@ -19,6 +20,7 @@ import { followColumns } from './follows'
 import { personColumns } from './person'
 
 const SEARCH_RESULTS = 20
+const MATCHES_RANKED = 100
 
 const verifiedKindOf = (userId: SQLWrapper) => sql<'sitter' | 'trainer' | null>`(
   select p.kind from provider_profiles p where p.user_id = ${sql`${userId}`} and p.verified)`
@@ -48,11 +50,22 @@ export async function getDogProfile(ctx: Context, viewerId: string, dogId: strin
   return found(rows, 'dog')
 }
 
+const literally = (text: string) => text.replace(/[\\%_]/g, '\\$&')
+
 /** A LIKE pattern that matches `text` anywhere, with its own wildcards taken literally. */
-export const containing = (text: string) => `%${text.replace(/[\\%_]/g, '\\$&')}%`
+export const containing = (text: string) => `%${literally(text)}%`
+
+/** Ranking every Beagle would cost more as the country grows, so only the first matches are ranked. */
+function amongFirstMatches(table: typeof users | typeof dogs, ...conditions: SQL[]) {
+  const firsts = conditions.map(
+    (condition) => sql`array(select id from ${table} where ${condition} limit ${MATCHES_RANKED})`,
+  )
+  return sql`${table.id} = any(${sql.join(firsts, sql` || `)})`
+}
 
 export async function searchPeople(ctx: Context, viewerId: string, query: string) {
   const pattern = containing(query)
+  const named = (name: Column) => [ilike(name, literally(query)), ilike(name, pattern)]
   const findable = and(
     ne(users.id, viewerId),
     isNotNull(users.homeLat),
@@ -61,14 +74,14 @@ export async function searchPeople(ctx: Context, viewerId: string, query: string
   const people = await ctx.db
     .select(personColumns)
     .from(users)
-    .where(and(ilike(users.displayName, pattern), findable))
+    .where(and(amongFirstMatches(users, ...named(users.displayName)), findable))
     .orderBy(sql`length(${users.displayName})`, users.displayName)
     .limit(SEARCH_RESULTS)
   const matchingDogs = await ctx.db
     .select({ ...getTableColumns(dogs), owner: personColumns })
     .from(dogs)
     .innerJoin(users, eq(users.id, dogs.ownerId))
-    .where(and(or(ilike(dogs.name, pattern), ilike(dogs.breed, pattern)), findable))
+    .where(and(amongFirstMatches(dogs, ...named(dogs.name), ilike(dogs.breed, pattern)), findable))
     .orderBy(sql`${dogs.name} not ilike ${pattern}`, sql`length(${dogs.name})`, dogs.name)
     .limit(SEARCH_RESULTS)
   return { people, dogs: matchingDogs }
