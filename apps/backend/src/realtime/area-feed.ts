@@ -3,7 +3,7 @@ import { AreaIndex } from './area-index'
 import { encodeEvent, frameOf } from './tell'
 
 /** The longest that a count is held, which with the write's own time keeps it under a second old. */
-export const FRAME_GAP_MS = 850
+export const FRAME_GAP_MS = 750
 
 interface Receiver {
   write(frame: string): void
