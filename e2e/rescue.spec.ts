@@ -17,7 +17,7 @@ test('acceptance check 10: Lost-dog alert radius', async ({ server, phone, allow
   await expect(bens.getByText('No lost or found dogs nearby')).toBeVisible()
 
   await button(anas, 'Report a dog').click()
-  await button(anas, 'Post and alert neighbors').click()
+  await button(anas, 'Post and alert neighbours').click()
   await expect(anas.getByText('Add at least one photo')).toBeVisible()
   await expectAccessible(anas)
 
@@ -32,7 +32,7 @@ test('acceptance check 10: Lost-dog alert radius', async ({ server, phone, allow
     await anas.getByLabel('Name, if known').fill('Pip')
     await anas.getByLabel('Breed').fill('Beagle')
     await anas.getByLabel('Description').fill('Red collar')
-    await button(anas, 'Post and alert neighbors').click()
+    await button(anas, 'Post and alert neighbours').click()
     await expect(anas.getByText('Your report has not gone out yet')).toBeVisible()
     await anas.context().setOffline(false)
   })

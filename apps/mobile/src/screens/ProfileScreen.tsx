@@ -3,13 +3,19 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check'
 import ChartColumn from 'lucide-react-native/icons/chart-column'
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark'
 import Crown from 'lucide-react-native/icons/crown'
+import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import Settings from 'lucide-react-native/icons/settings'
+import Sparkles from 'lucide-react-native/icons/sparkles'
 import { MyCard } from '@/components/account/MyCard'
 import { MyDogs } from '@/components/dogs/MyDogs'
 import { ListRow, RowGroup, Screen } from '@/components/ui'
 import { useAppNavigation } from '@/navigation'
 
 const LINKS = [
+  [
+    { screen: 'Rescue', title: 'Lost and found dogs', icon: LifeBuoy },
+    { screen: 'Assistant', title: 'Ask the assistant', icon: Sparkles },
+  ],
   [
     { screen: 'Insights', title: 'Insights', icon: ChartColumn },
     { screen: 'Premium', title: 'Premium', icon: Crown },

@@ -36,7 +36,7 @@ test('"My dog is missing" fills the form in, with a pin that does not give away 
     me: anAccount({ homeLat: 40.72612, homeLng: -73.98134 }),
     answers: { listMyDogs: listOf(dog), addLostReport: report },
   })
-  await press('Post and alert neighbors')
+  await press('Post and alert neighbours')
   await waitFor(() => expect(server.callsTo('addLostReport')).toHaveLength(1))
   expect(server.callsTo('addLostReport')[0]?.body).toMatchObject({
     type: 'lost',

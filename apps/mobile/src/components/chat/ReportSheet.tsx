@@ -46,9 +46,9 @@ function OpenReportSheet({ target, onClose }: Props & { target: ReportTarget }) 
       footer={<Button label="Send report" busy={form.busy} onPress={form.submit} />}
     >
       <Text color="textSecondary">
-        An admin will see this {noun}
-        {target.targetType === 'message' && ' and the three before it'}. Nobody else is told that
-        you reported it.
+        An admin will review this {noun}
+        {target.targetType === 'message' && ' and the three before it'}. Nobody else is told about
+        your report.
       </Text>
       <FormText
         control={form.control}

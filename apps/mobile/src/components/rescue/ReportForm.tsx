@@ -28,7 +28,7 @@ const WORDS = {
   lost: {
     seen: 'Last seen',
     describe: 'Color, size, collar, and how to approach them.',
-    send: 'Post and alert neighbors',
+    send: 'Post and alert neighbours',
   },
   found: {
     seen: 'Found',

@@ -25,7 +25,7 @@ export function HomeSettings() {
           <ChipGroup
             label="Alert radius"
             help={`You hear of dogs lost within ${formatDistance(settings.alertRadiusKm * 1000)} of home.`}
-            options={radii.map((km) => ({ value: km, label: `${km} km` }))}
+            options={radii.map((km) => ({ value: km, label: formatDistance(km * 1000) }))}
             value={settings.alertRadiusKm}
             onChange={(alertRadiusKm: number) => change({ alertRadiusKm })}
           />

@@ -16,7 +16,7 @@ export function Text({ variant = 'body', color = 'text', bold, center, style, ..
       {...rest}
       style={[
         typeScale[variant],
-        { color: colors[color], flexShrink: 1, minWidth: 0 },
+        { color: colors[color], flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         bold && { fontWeight: '600' },
         center && { textAlign: 'center' },
         style,
