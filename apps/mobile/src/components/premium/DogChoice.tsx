@@ -29,6 +29,7 @@ export function DogChoice({ dogs, value, onChange, none }: Props) {
           key={id ?? 'none'}
           role="radio"
           label={name}
+          style={styles.chip}
           selected={id === value}
           onPress={() => onChange(id)}
         />
@@ -37,4 +38,8 @@ export function DogChoice({ dogs, value, onChange, none }: Props) {
   )
 }
 
-const styles = StyleSheet.create({ line: { flexGrow: 0, flexShrink: 0 }, chips: { gap: space.sm } })
+const styles = StyleSheet.create({
+  line: { flexGrow: 0, flexShrink: 0 },
+  chips: { gap: space.sm },
+  chip: { maxWidth: 200 },
+})
