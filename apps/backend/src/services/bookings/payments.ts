@@ -96,7 +96,7 @@ export async function makePaymentCalls(ctx: Context, id: string): Promise<void> 
     if (!call) return
     const { movement, ...order } = call
     const answer = await askPayments(ctx, (service) => service[movement](order))
-    if (answer?.ok === false) ctx.log.warn({ ...answer, key: call.key }, 'A payment was refused')
+    if (answer?.ok === false) ctx.log.info({ ...answer, key: call.key }, 'A payment was refused')
     await record(ctx, id, call, answer)
     if (!answer?.ok) return
   }
